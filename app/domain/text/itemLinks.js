@@ -1,0 +1,26 @@
+import { getName } from '../language/localizedText'
+
+// Linked text is a string in which `[[item-id]]` stands for the item's name in the current name language.
+const ITEM_LINK_PATTERN = /\[\[([a-z0-9-]+)\]\]/
+
+export function formatItemLink(itemId) {
+  return `[[${itemId}]]`
+}
+
+/** Splits `linkedText` into `{ text }` and `{ itemId }` segments. */
+export function parseItemLinks(linkedText) {
+  return linkedText
+    .split(ITEM_LINK_PATTERN)
+    .map((part, index) => (index % 2 === 0 ? { text: part } : { itemId: part }))
+    .filter(segment => segment.text !== '')
+}
+
+/** Replaces each link with the item's name. A link to an item that is not in `catalog` becomes its id. */
+export function formatPlainText(linkedText, catalog, nameLang) {
+  return parseItemLinks(linkedText)
+    .map(({ text, itemId }) => {
+      const item = catalog.itemsById.get(itemId)
+      return item ? getName(item, nameLang) : (text ?? itemId)
+    })
+    .join('')
+}

@@ -1,0 +1,5 @@
+import { dataset } from '../../app/dataset'
+import { createCatalog } from '../../app/domain/catalog/catalog'
+
+/** The catalog of the bundled dataset. */
+export const catalog = createCatalog(dataset)
