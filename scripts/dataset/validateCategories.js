@@ -1,0 +1,11 @@
+const { checkItemIdList, checkLocalizedText, checkRecords, indexById } = require('./checks')
+
+function validateCategories({ categories, items }) {
+  const itemsById = indexById(items)
+  return checkRecords('category', categories, category => [
+    ...checkLocalizedText('names', category.names),
+    ...checkItemIdList('itemIds', category.itemIds, itemsById),
+  ])
+}
+
+module.exports = { validateCategories }

@@ -1,0 +1,22 @@
+const { validateCategories } = require('./validateCategories')
+const { validateDefaultRecipes } = require('./validateDefaultRecipes')
+const { validateGroups } = require('./validateGroups')
+const { validateItems } = require('./validateItems')
+const { validateManifest } = require('./validateManifest')
+const { validateRecipes } = require('./validateRecipes')
+
+const VALIDATORS = [
+  validateManifest,
+  validateItems,
+  validateRecipes,
+  validateCategories,
+  validateGroups,
+  validateDefaultRecipes,
+]
+
+/** Returns every error message for `dataset`. The list is empty if the dataset is valid. */
+function validateDataset(dataset) {
+  return VALIDATORS.flatMap(validate => validate(dataset))
+}
+
+module.exports = { validateDataset }
