@@ -1,4 +1,5 @@
-function compareKeys(keysA, keysB) {
+/** Compares two arrays of equal length, element by element. */
+export function compareKeys(keysA, keysB) {
   for (let index = 0; index < keysA.length; index++) {
     if (keysA[index] !== keysB[index]) return keysA[index] < keysB[index] ? -1 : 1
   }
@@ -32,4 +33,9 @@ export function indexById(records) {
 
 export function removeDuplicates(values) {
   return [...new Set(values)]
+}
+
+/** Returns `values` without `value` if it is present, otherwise with `value` appended. */
+export function toggleValue(values, value) {
+  return values.includes(value) ? values.filter(other => other !== value) : [...values, value]
 }

@@ -17,6 +17,8 @@ export function createCatalog({ items, groups, recipes, categories }) {
     consumingRecipesByItemId: groupByKeys(sortConsumingRecipes(recipes, itemsById), recipe =>
       recipe.inputs.flatMap(getOptionIds),
     ),
+    // A cache that `getItemName` fills on the first use of each language.
+    qualifiersByLang: {},
   }
 }
 

@@ -1,4 +1,4 @@
-import { getName } from '../language/localizedText'
+import { getItemName } from '../catalog/itemNames'
 
 // Linked text is a string in which `[[item-id]]` stands for the item's name in the current name language.
 const ITEM_LINK_PATTERN = /\[\[([a-z0-9-]+)\]\]/
@@ -18,9 +18,8 @@ export function parseItemLinks(linkedText) {
 /** Replaces each link with the item's name. A link to an item that is not in `catalog` becomes its id. */
 export function formatPlainText(linkedText, catalog, nameLang) {
   return parseItemLinks(linkedText)
-    .map(({ text, itemId }) => {
-      const item = catalog.itemsById.get(itemId)
-      return item ? getName(item, nameLang) : (text ?? itemId)
-    })
+    .map(({ text, itemId }) =>
+      catalog.itemsById.has(itemId) ? getItemName(catalog, itemId, nameLang) : (text ?? itemId),
+    )
     .join('')
 }

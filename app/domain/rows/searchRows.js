@@ -1,0 +1,79 @@
+import { getConsumingRecipes, getProducingRecipes } from '../catalog/catalog'
+import { sortPinnedFirst } from '../catalog/recipeOrder'
+import { groupByStation } from '../catalog/stations'
+import { removeDuplicates } from '../collections'
+import { groupItemsByInitial, listItemsAlphabetically } from '../search/alphabeticalOrder'
+import { matchItems } from '../search/searchItems'
+import { createHeadingRow, createItemRow, createShowAllRow, createStationRows } from './rows'
+
+const COLLAPSED_ITEM_COUNT = 3
+
+function isItemInGroup(item, groupId) {
+  return !groupId || item.group === groupId
+}
+
+/** Returns one section per station for the `recipes` that pass both filters, pinned recipes first. */
+function buildStationSections(catalog, recipes, { station, groupId, pinnedRecipeIds }, preferredItemIds) {
+  const allowedRecipes = recipes.filter(
+    recipe =>
+      (!station || recipe.station === station) && isItemInGroup(catalog.itemsById.get(recipe.output.itemId), groupId),
+  )
+  const sections = groupByStation(sortPinnedFirst(allowedRecipes, pinnedRecipeIds))
+  return sections.flatMap(section => createStationRows(section, preferredItemIds))
+}
+
+function buildAllItemRows(searchIndex, criteria) {
+  const { catalog } = searchIndex
+  const pinnedRecipes = criteria.pinnedRecipeIds.map(recipeId => catalog.recipesById.get(recipeId))
+  const items = listItemsAlphabetically(searchIndex).filter(item => isItemInGroup(item, criteria.groupId))
+  return [
+    ...buildStationSections(catalog, pinnedRecipes, criteria),
+    ...groupItemsByInitial(searchIndex, items).flatMap(group => [
+      { ...createHeadingRow(group.initial ?? 'Items'), key: `initial:${group.items[0].id}` },
+      ...group.items.map(createItemRow),
+    ]),
+  ]
+}
+
+function buildAllRecipeRows(searchIndex, criteria) {
+  const { catalog } = searchIndex
+  const recipes = listItemsAlphabetically(searchIndex).flatMap(item => getProducingRecipes(catalog, item.id))
+  return buildStationSections(catalog, recipes, criteria)
+}
+
+function hasRecipeAtStation(catalog, item, station) {
+  const isAtStation = recipe => recipe.station === station
+  return (
+    getProducingRecipes(catalog, item.id).some(isAtStation) || getConsumingRecipes(catalog, item.id).some(isAtStation)
+  )
+}
+
+function buildMatchRows(searchIndex, criteria) {
+  const { catalog } = searchIndex
+  const { query, station, groupId, isItemListExpanded } = criteria
+  const isItemAllowed = item => isItemInGroup(item, groupId) && (!station || hasRecipeAtStation(catalog, item, station))
+  const { items, isApproximate } = matchItems(searchIndex, query, isItemAllowed)
+
+  const itemIds = items.map(item => item.id)
+  const recipes = removeDuplicates([
+    ...itemIds.flatMap(itemId => getProducingRecipes(catalog, itemId)),
+    ...itemIds.flatMap(itemId => getConsumingRecipes(catalog, itemId)),
+  ])
+  const visibleItems = isItemListExpanded ? items : items.slice(0, COLLAPSED_ITEM_COUNT)
+
+  return [
+    ...(isApproximate ? [createHeadingRow('Closest matches')] : []),
+    ...visibleItems.map(createItemRow),
+    ...(visibleItems.length < items.length ? [createShowAllRow('items', items.length)] : []),
+    ...buildStationSections(catalog, recipes, criteria, itemIds),
+  ]
+}
+
+/**
+ * Returns the rows of the Search list. `criteria` is `{ query, station, groupId, pinnedRecipeIds,
+ * isItemListExpanded }`; a null `station` or `groupId` allows all.
+ */
+export function buildSearchRows(searchIndex, criteria) {
+  if (criteria.query.trim() !== '') return buildMatchRows(searchIndex, criteria)
+  return criteria.station ? buildAllRecipeRows(searchIndex, criteria) : buildAllItemRows(searchIndex, criteria)
+}
