@@ -1,4 +1,8 @@
 const { version } = require('./package.json')
+const { assertValidDataset } = require('./scripts/dataset/assertValidDataset')
+
+// Prebuild does not load metro.config.js, so the dataset is validated here too.
+assertValidDataset()
 
 module.exports = {
   name: 'Starladle',

@@ -30,6 +30,7 @@ function createPlatformProject(platform) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
+    fakeTimers: { enableGlobally: true },
     testMatch: ['<rootDir>/test/**/*.test.js'],
     testPathIgnorePatterns: NODE_TEST_DIRECTORIES.map(directory => `<rootDir>/test/${directory}/`),
     setupFilesAfterEnv: ['<rootDir>/test/support/setupCommon.js', '<rootDir>/test/support/setupReactNative.js'],

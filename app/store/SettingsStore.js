@@ -1,4 +1,4 @@
-import { makeAutoObservable } from 'mobx'
+import { actionBound, computed, makeObservable, observable } from 'mobx'
 import * as v from 'valibot'
 
 import { LANG_CODES } from '../domain/language/languages'
@@ -29,7 +29,16 @@ export class SettingsStore {
     this.#records = records
     this.#datasetVersion = datasetVersion
     this.deviceLang = deviceLang
-    makeAutoObservable(this, {}, { autoBind: true })
+    makeObservable(this, {
+      nameLangSetting: observable,
+      appearance: observable,
+      deviceLang: observable,
+      nameLang: computed,
+      applyRecord: actionBound,
+      setDeviceLang: actionBound,
+      setNameLang: actionBound,
+      setAppearance: actionBound,
+    })
   }
 
   get nameLang() {

@@ -1,0 +1,73 @@
+import { observer } from 'mobx-react-lite'
+import { useEffect } from 'react'
+import { AccessibilityInfo, View } from 'react-native'
+import Animated from 'react-native-reanimated'
+
+import { useStores } from '../../context/StoreContext'
+import { useBottomInset, useTabBarOffset } from '../../hooks/useBottomInset'
+import { useKeyboardHeight } from '../../hooks/useKeyboardHeight'
+import { useMotion } from '../../hooks/useMotion'
+import { createStylesHook } from '../../style/createStylesHook'
+import { FLOATING_MAX_WIDTH, FLOATING_SHADOW, RADII, SPACING } from '../../style/tokens'
+import { Button } from './Button'
+import { Text } from './Text'
+
+const TOAST_DURATION_MS = 3000
+/** The player needs time to reach the action. */
+const ACTION_TOAST_DURATION_MS = 6000
+
+/** Shows and announces the current toast, above the tab bar or the keyboard. */
+export const ToastHost = observer(function ToastHost() {
+  const styles = useStyles()
+  const { current, dismiss } = useStores().toast
+  const { entering, exiting } = useMotion()
+  const bottomInset = useBottomInset()
+  const keyboardInset = useKeyboardHeight() + useTabBarOffset()
+
+  useEffect(() => {
+    if (!current) return
+    AccessibilityInfo.announceForAccessibility(current.message)
+    const timer = setTimeout(dismiss, current.action ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS)
+    return () => clearTimeout(timer)
+  }, [current, dismiss])
+
+  function runAction() {
+    dismiss()
+    current.action.onPress()
+  }
+
+  return (
+    <View style={[styles.container, { bottom: Math.max(bottomInset, keyboardInset) + SPACING.gap }]}>
+      {current && (
+        <Animated.View entering={entering} exiting={exiting} style={styles.toast}>
+          <Text variant='label' style={styles.message}>
+            {current.message}
+          </Text>
+          {current.action && <Button variant='plain' label={current.action.label} onPress={runAction} />}
+        </Animated.View>
+      )}
+    </View>
+  )
+})
+
+const useStyles = createStylesHook(colors => ({
+  container: {
+    position: 'absolute',
+    left: SPACING.screen,
+    right: SPACING.screen,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    width: '100%',
+    maxWidth: FLOATING_MAX_WIDTH,
+    borderRadius: RADII.card,
+    backgroundColor: colors.surfaceElevated,
+    boxShadow: FLOATING_SHADOW,
+  },
+  message: { maxWidth: '100%', padding: SPACING.screen },
+}))

@@ -1,0 +1,53 @@
+import { observer } from 'mobx-react-lite'
+import { StyleSheet, View } from 'react-native'
+
+import { useLayout } from '../../context/LayoutContext'
+import { useIsPageSelected } from '../../context/PaneContext'
+import { useStores } from '../../context/StoreContext'
+import { formatGroupAndValue } from '../../domain/catalog/values'
+import { useItemName } from '../../hooks/useItemName'
+import { useOpenPage } from '../../hooks/useOpenPage'
+import { SPACING } from '../../style/tokens'
+import { Card } from '../core/Card'
+import { FALLBACK_DESCRIPTION } from '../core/FallbackLabel'
+import { Icon } from '../core/Icon'
+import { Text } from '../core/Text'
+import { ItemName } from './ItemName'
+import { ItemTile, TILE_SIZES } from './ItemTile'
+
+/** A card with an item's name, group and value. It opens the Item Page unless `cardProps` has its own `onPress`. */
+export const ItemRow = observer(function ItemRow({ itemId, trailingIcon = 'chevron-right', ...cardProps }) {
+  const { catalog, settings } = useStores()
+  const { isLargeText } = useLayout()
+  const openPage = useOpenPage()
+  const isSelected = useIsPageSelected('Item', { itemId })
+  const { name, langCode, isFallback } = useItemName(itemId)
+  const caption = formatGroupAndValue(catalog, catalog.itemsById.get(itemId), settings.nameLang)
+
+  return (
+    <Card
+      aria-label={[name, isFallback && FALLBACK_DESCRIPTION, caption].filter(Boolean).join(', ')}
+      accessibilityLanguage={langCode}
+      isSelected={isSelected}
+      onPress={() => openPage('Item', { itemId })}
+      style={isLargeText ? styles.stacked : styles.row}
+      {...cardProps}
+    >
+      <ItemTile itemId={itemId} size={TILE_SIZES.row} />
+      <View style={!isLargeText && styles.text}>
+        <ItemName itemId={itemId} variant='heading' />
+        <Text variant='caption' color='textSecondary' langCode={settings.nameLang}>
+          {caption}
+        </Text>
+      </View>
+      <Icon name={trailingIcon} style={isLargeText && styles.cornerIcon} />
+    </Card>
+  )
+})
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.card },
+  stacked: { gap: SPACING.tight },
+  text: { flex: 1 },
+  cornerIcon: { position: 'absolute', top: SPACING.screen, right: SPACING.gap },
+})

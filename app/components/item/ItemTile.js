@@ -1,0 +1,68 @@
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons'
+import { memo } from 'react'
+import { StyleSheet, Text, View } from 'react-native'
+
+import { useStores } from '../../context/StoreContext'
+import { useColors } from '../../context/ThemeContext'
+import { getForegroundColor } from '../../domain/contrast'
+import { FONTS } from '../../style/tokens'
+
+export const TILE_SIZES = { inline: 22, small: 28, medium: 36, row: 46, page: 84 }
+
+// Fractions of the tile size.
+const RADIUS_RATIO = 0.24
+const GLYPH_RATIO = 0.62
+const CORNER_MARK_RATIO = 0.32
+const SYMBOL_RATIO_BY_LENGTH = { 1: 0.58, 2: 0.5, 3: 0.39, 4: 0.34, 5: 0.3 }
+
+function getTileStyle(size) {
+  return { width: size, height: size, borderRadius: size * RADIUS_RATIO }
+}
+
+/** An item's icon. It is hidden from the screen reader, because the item's name is always beside it. */
+export const ItemTile = memo(function ItemTile({ itemId, size }) {
+  const { color, iconKey, symbol } = useStores().catalog.itemsById.get(itemId)
+  const foregroundColor = getForegroundColor(color)
+  const isActivated = iconKey === 'symbol-activated'
+
+  return (
+    <View aria-hidden style={[styles.tile, getTileStyle(size), { backgroundColor: color }]}>
+      {iconKey === 'symbol' || isActivated ? (
+        <Text
+          allowFontScaling={false}
+          style={[styles.symbol, { color: foregroundColor, fontSize: size * SYMBOL_RATIO_BY_LENGTH[symbol.length] }]}
+        >
+          {symbol}
+        </Text>
+      ) : (
+        <MaterialCommunityIcons name={iconKey} size={Math.round(size * GLYPH_RATIO)} color={foregroundColor} />
+      )}
+      {isActivated && (
+        <MaterialCommunityIcons
+          name='star-four-points'
+          size={size * CORNER_MARK_RATIO}
+          color={foregroundColor}
+          style={styles.cornerMark}
+        />
+      )}
+    </View>
+  )
+})
+
+/** The icon of an any-of ingredient. */
+export function AnyOfTile({ size }) {
+  const { textSecondary } = useColors()
+
+  return (
+    <View aria-hidden style={[styles.tile, styles.outline, getTileStyle(size), { borderColor: textSecondary }]}>
+      <MaterialCommunityIcons name='dots-horizontal' size={Math.round(size * GLYPH_RATIO)} color={textSecondary} />
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  tile: { alignItems: 'center', justifyContent: 'center' },
+  outline: { borderWidth: 1, borderStyle: 'dashed' },
+  symbol: { fontFamily: FONTS.serifBold, fontVariant: ['lining-nums'], includeFontPadding: false },
+  cornerMark: { position: 'absolute', top: '4%', right: '4%' },
+})

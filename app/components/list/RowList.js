@@ -1,0 +1,90 @@
+import { FlashList } from '@shopify/flash-list'
+import { reaction } from 'mobx'
+import { useCallback, useEffect } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { useStores } from '../../context/StoreContext'
+import { formatNumber } from '../../domain/text/format'
+import { useListAnimation } from '../../hooks/useListAnimation'
+import { useScrollProps } from '../../hooks/useScrollProps'
+import { SPACING } from '../../style/tokens'
+import { Button } from '../core/Button'
+import { SectionHeader } from '../core/SectionHeader'
+import { Text } from '../core/Text'
+import { ItemRow } from '../item/ItemRow'
+import { RecipeRow } from '../recipe/RecipeRow'
+import { STATION_ICONS } from '../recipe/stationIcons'
+
+/** FlashList props for rows that have a `type` and a `key`. */
+export const ROW_LIST_PROPS = {
+  keyExtractor: row => row.key,
+  getItemType: row => row.type,
+  // By default FlashList scrolls to follow a row that moves, such as a recipe that was just pinned.
+  maintainVisibleContentPosition: { disabled: true },
+}
+
+function renderRowContent(row, onShowAll) {
+  switch (row.type) {
+    case 'heading':
+      return <SectionHeader icon={STATION_ICONS[row.station]} title={row.title} caption={row.caption} />
+    case 'item':
+      return <ItemRow itemId={row.itemId} />
+    case 'recipe':
+      return <RecipeRow recipe={row.recipe} preferredItemIds={row.preferredItemIds} note={row.note} />
+    case 'note':
+      return <Text color='textSecondary'>{row.text}</Text>
+    case 'showAll':
+      return (
+        <Button
+          variant='plain'
+          icon='chevron-down'
+          label={`Show all ${formatNumber(row.totalCount)}`}
+          onPress={() => onShowAll(row.sectionId)}
+          style={styles.showAll}
+        />
+      )
+  }
+}
+
+/**
+ * A screen's virtualised list of the rows in `domain/rows`. With `hasTwoColumns`, rows alternate between two
+ * independent columns. `onShowAll(sectionId)` must keep its identity between renders.
+ */
+export function RowList({ listRef, rows, onShowAll, hasTwoColumns = false, ...listProps }) {
+  const { listOrder } = useStores()
+  const scrollProps = useScrollProps(listRef)
+  const animateNextChange = useListAnimation(listRef)
+
+  useEffect(() => reaction(() => listOrder.pinnedRecipeIds, animateNextChange), [listOrder, animateNextChange])
+
+  const renderRow = useCallback(
+    ({ item: row, index }) => {
+      if (row.type === 'spacer') return <View style={styles.spacer} />
+      const columnStyle = index % 2 === 0 ? styles.leftColumn : styles.rightColumn
+      return <View style={[styles.row, hasTwoColumns && columnStyle]}>{renderRowContent(row, onShowAll)}</View>
+    },
+    [hasTwoColumns, onShowAll],
+  )
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={rows}
+      renderItem={renderRow}
+      masonry={hasTwoColumns}
+      numColumns={hasTwoColumns ? 2 : 1}
+      optimizeItemArrangement={false}
+      {...ROW_LIST_PROPS}
+      {...scrollProps}
+      {...listProps}
+    />
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { paddingTop: SPACING.gap },
+  leftColumn: { paddingRight: SPACING.screen / 2 },
+  rightColumn: { paddingLeft: SPACING.screen / 2 },
+  spacer: { height: 1 },
+  showAll: { marginVertical: -SPACING.tight },
+})

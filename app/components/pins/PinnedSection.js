@@ -1,0 +1,92 @@
+import { memo } from 'react'
+import { AccessibilityInfo, StyleSheet } from 'react-native'
+import { useReducedMotion } from 'react-native-reanimated'
+import Sortable from 'react-native-sortables'
+
+import { useStores } from '../../context/StoreContext'
+import { STATION_LABELS } from '../../domain/catalog/stations'
+import { formatCount } from '../../domain/text/format'
+import { playHaptic } from '../../haptics'
+import { useBottomInset } from '../../hooks/useBottomInset'
+import { MIN_TOUCH_SIZE, MOTION_DURATION_MS, SPACING } from '../../style/tokens'
+import { Icon } from '../core/Icon'
+import { SectionHeader } from '../core/SectionHeader'
+import { RecipeRow } from '../recipe/RecipeRow'
+import { STATION_ICONS } from '../recipe/stationIcons'
+
+const AUTO_SCROLL_MARGIN = 60
+
+const PinnedRow = memo(function PinnedRow({ recipe }) {
+  const { pins } = useStores()
+
+  function moveBy(indexOffset) {
+    const { recipes } = pins.sections.find(section => section.station === recipe.station)
+    const toIndex = Math.min(Math.max(recipes.indexOf(recipe) + indexOffset, 0), recipes.length - 1)
+    pins.moveRecipe(recipe.id, toIndex)
+    AccessibilityInfo.announceForAccessibility(`Position ${toIndex + 1} of ${recipes.length}`)
+  }
+
+  const actions = [
+    { name: 'moveUp', label: 'Move up', onAction: () => moveBy(-1) },
+    { name: 'moveDown', label: 'Move down', onAction: () => moveBy(1) },
+  ]
+  const dragHandle = (
+    <Sortable.Handle style={styles.dragHandle}>
+      <Icon name='drag-horizontal-variant' size={22} />
+    </Sortable.Handle>
+  )
+
+  // Every row here is pinned, so none carries the "Pinned" label.
+  return <RecipeRow recipe={recipe} isPinned={false} actions={actions} trailing={dragHandle} />
+})
+
+function renderRow({ item }) {
+  return <PinnedRow recipe={item} />
+}
+
+/** One station's pins, reordered by dragging. `recipes` holds the mounted rows, and `totalCount` counts all. */
+export function PinnedSection({ station, recipes, totalCount, scrollRef }) {
+  const { pins } = useStores()
+  const bottomInset = useBottomInset()
+  const isMotionReduced = useReducedMotion()
+
+  return (
+    <>
+      <SectionHeader
+        icon={STATION_ICONS[station]}
+        title={STATION_LABELS[station]}
+        caption={formatCount(totalCount, 'recipe')}
+      />
+      <Sortable.Grid
+        customHandle
+        data={recipes}
+        renderItem={renderRow}
+        rowGap={SPACING.gap}
+        overDrag='vertical'
+        dragActivationDelay={0}
+        activeItemScale={isMotionReduced ? 1 : 1.03}
+        inactiveItemOpacity={1}
+        enableActiveItemSnap={false}
+        itemEntering={null}
+        itemExiting={null}
+        dropAnimationDuration={MOTION_DURATION_MS}
+        scrollableRef={scrollRef}
+        autoScrollActivationOffset={[AUTO_SCROLL_MARGIN, AUTO_SCROLL_MARGIN + bottomInset]}
+        onDragStart={playHaptic}
+        onOrderChange={playHaptic}
+        onDragEnd={({ key, toIndex }) => pins.moveRecipe(key, toIndex)}
+      />
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  dragHandle: {
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE + SPACING.screen,
+    marginHorizontal: -SPACING.gap,
+  },
+})

@@ -1,0 +1,37 @@
+import { StyleSheet, View } from 'react-native'
+
+import { getEquipmentLabel } from '../../domain/catalog/stations'
+import { formatNumber } from '../../domain/text/format'
+import { SPACING } from '../../style/tokens'
+import { Icon } from '../core/Icon'
+import { Text } from '../core/Text'
+import { ItemBanner } from '../item/ItemBanner'
+import { STATION_ICONS } from './stationIcons'
+
+const LARGEST_REFINER_SIZE = 3
+
+function describeEquipment(recipe) {
+  if (recipe.station === 'crafting') return 'Crafting menu'
+  if (recipe.station === 'cooking') return 'Nutrient Processor'
+  return recipe.refinerSize < LARGEST_REFINER_SIZE
+    ? `${getEquipmentLabel(recipe)} or larger`
+    : getEquipmentLabel(recipe)
+}
+
+export function RecipeBanner({ recipe, batchCount }) {
+  return (
+    <ItemBanner itemId={recipe.output.itemId} quantity={formatNumber(recipe.output.qty * batchCount)}>
+      <View style={styles.equipment}>
+        <Icon name={STATION_ICONS[recipe.station]} size={16} />
+        <Text color='textSecondary' style={styles.equipmentText}>
+          {describeEquipment(recipe)}
+        </Text>
+      </View>
+    </ItemBanner>
+  )
+}
+
+const styles = StyleSheet.create({
+  equipment: { flexDirection: 'row', alignItems: 'center', gap: SPACING.tight },
+  equipmentText: { flexShrink: 1 },
+})

@@ -1,0 +1,114 @@
+import { observer } from 'mobx-react-lite'
+import { StyleSheet, View } from 'react-native'
+
+import { useLayout } from '../../context/LayoutContext'
+import { useStores } from '../../context/StoreContext'
+import { formatRecipeSentence, summarizeRecipe } from '../../domain/catalog/recipeSummary'
+import { formatCount } from '../../domain/text/format'
+import { SPACING } from '../../style/tokens'
+import { Card } from '../core/Card'
+import { Icon } from '../core/Icon'
+import { Text } from '../core/Text'
+import { ItemName } from '../item/ItemName'
+import { AnyOfTile, ItemTile, TILE_SIZES } from '../item/ItemTile'
+
+function PinnedLabel() {
+  return (
+    <View style={styles.pinnedLabel}>
+      <Icon name='pin' size={14} color='primary' />
+      <Text variant='caption' color='primary'>
+        Pinned
+      </Text>
+    </View>
+  )
+}
+
+function RecipeInput({ input, nameLang, tileSize }) {
+  return (
+    <View style={styles.input}>
+      {input.itemId ? <ItemTile itemId={input.itemId} size={tileSize} /> : <AnyOfTile size={tileSize} />}
+      <Text variant='label' langCode={nameLang} style={styles.inputText}>
+        <Text variant='labelBold'>{input.quantity}</Text> {input.label}
+      </Text>
+    </View>
+  )
+}
+
+/**
+ * A whole recipe on one card, scaled to `batchCount`, which the screen reader reads as one sentence. `note` is text
+ * for the end of the last line, `trailing` is an element at the trailing edge, and `children` go below the text.
+ * Lists use `RecipeRow`, which adds navigation and pinning.
+ */
+export const RecipeCard = observer(function RecipeCard({
+  recipe,
+  batchCount = 1,
+  preferredItemIds,
+  isPinned = false,
+  note,
+  trailing,
+  children,
+  ...cardProps
+}) {
+  const { catalog, settings } = useStores()
+  const { isLargeText } = useLayout()
+  const summary = summarizeRecipe(catalog, recipe, settings.nameLang, { batchCount, preferredItemIds })
+  const batchText = batchCount > 1 && formatCount(batchCount, 'batch', 'batches')
+  const outputTile = <ItemTile itemId={recipe.output.itemId} size={TILE_SIZES.row} />
+  const pinnedLabel = isPinned && <PinnedLabel />
+
+  return (
+    <Card
+      accessible
+      aria-label={[formatRecipeSentence(summary), batchText, note, isPinned && 'Pinned'].filter(Boolean).join(', ')}
+      accessibilityLanguage={settings.nameLang}
+      style={isLargeText ? styles.stacked : styles.row}
+      {...cardProps}
+    >
+      {isLargeText ? (
+        <View style={styles.stackedTop}>
+          {outputTile}
+          {pinnedLabel}
+          {trailing}
+        </View>
+      ) : (
+        outputTile
+      )}
+      <View style={[styles.body, !isLargeText && styles.fill]}>
+        <View style={styles.titleRow}>
+          <ItemName itemId={recipe.output.itemId} variant='bodyBold' style={styles.fill}>
+            <Text variant='bodyBold' color='primary'>{` ×${summary.outputQuantity}`}</Text>
+          </ItemName>
+          {!isLargeText && pinnedLabel}
+        </View>
+        <View style={styles.inputs}>
+          {summary.inputs.map((input, index) => (
+            <RecipeInput
+              key={index}
+              input={input}
+              nameLang={settings.nameLang}
+              tileSize={isLargeText ? TILE_SIZES.medium : TILE_SIZES.inline}
+            />
+          ))}
+        </View>
+        <Text variant='caption' color='textSecondary'>
+          {[summary.equipment, batchText, summary.duration, note].filter(Boolean).join(' · ')}
+        </Text>
+        {children}
+      </View>
+      {!isLargeText && trailing}
+    </Card>
+  )
+})
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACING.card },
+  stacked: { gap: SPACING.tight },
+  stackedTop: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  body: { gap: 5 },
+  fill: { flex: 1 },
+  titleRow: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.tight },
+  pinnedLabel: { flexDirection: 'row', alignItems: 'center', gap: 2, paddingTop: 2 },
+  inputs: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.card, rowGap: 5 },
+  input: { flexDirection: 'row', alignItems: 'center', gap: SPACING.tight, maxWidth: '100%' },
+  inputText: { flexShrink: 1 },
+})

@@ -1,0 +1,1 @@
+export const STATION_ICONS = { refiner: 'flask-outline', crafting: 'hammer-wrench', cooking: 'pot-steam-outline' }

@@ -1,0 +1,5 @@
+import { ScrollScreen } from '../components/core/Screen'
+
+export function AskScreen() {
+  return <ScrollScreen title='Ask' />
+}

@@ -1,0 +1,5 @@
+import { ScrollScreen } from '../components/core/Screen'
+
+export function PlanScreen() {
+  return <ScrollScreen title='Plan' />
+}

@@ -1,0 +1,5 @@
+import { ScrollScreen } from '../components/core/Screen'
+
+export function PuzzlesScreen() {
+  return <ScrollScreen title='Puzzles' />
+}

@@ -1,0 +1,3 @@
+export class AskStore {
+  async load() {}
+}

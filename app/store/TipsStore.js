@@ -1,0 +1,7 @@
+export class TipsStore {
+  async load() {}
+
+  subscribeToPurchases() {
+    return () => {}
+  }
+}

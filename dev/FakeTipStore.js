@@ -1,0 +1,5 @@
+export class FakeTipStore {
+  static SCENARIOS = ['purchased']
+
+  scenario = 'purchased'
+}

@@ -1,0 +1,23 @@
+import { emulateFontScale } from './emulateFontScale'
+
+// In the browser a covered screen has `display: none`. Its FlashList then measures 0 and mounts every row.
+const PREVIEW_STYLES = `
+  [aria-hidden='true'][style*='display: none'] { display: flex !important; visibility: hidden; }
+  input { outline: none; }
+`
+
+/**
+ * Applies the page's address: its path is opened as a deep link, `?<service>=<scenario>` switches a fake, and
+ * `?fontScale=3.1` emulates large text.
+ */
+export function setUpBrowserPreview(fakesByServiceName, systemIntegration) {
+  const { pathname, search } = window.location
+  const parameters = new URLSearchParams(search)
+
+  document.head.append(Object.assign(document.createElement('style'), { textContent: PREVIEW_STYLES }))
+  if (pathname !== '/') systemIntegration.deliverRoute(`starladle:/${pathname}${search}`)
+  if (parameters.has('fontScale')) emulateFontScale(Number(parameters.get('fontScale')))
+  for (const [serviceName, fake] of Object.entries(fakesByServiceName)) {
+    fake.scenario = parameters.get(serviceName) ?? fake.scenario
+  }
+}

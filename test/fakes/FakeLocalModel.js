@@ -1,0 +1,5 @@
+export class FakeLocalModel {
+  static SCENARIOS = ['unavailable']
+
+  scenario = 'unavailable'
+}
