@@ -1,18 +1,20 @@
 import { getName } from '../language/localizedText'
 import { createCollation, removeQuotes } from './collation'
 
+// Gives every index the same number of digits.
+const INDEX_OFFSET = 1_000_000
+
 function joinUnquotedNames(items, nameLang) {
   return removeQuotes(items.map(item => getName(item, nameLang)).join('\n'))
 }
 
 /** Returns a copy of `items` in the alphabetical order of `nameLang`. Items with equal names keep their order. */
 export function sortItemsByName(items, nameLang) {
-  const { getSortText, compareKeys } = createCollation(nameLang)
-  const sortKeys = getSortText(joinUnquotedNames(items, nameLang)).split('\n')
-  return items
-    .map((item, index) => index)
-    .sort((indexA, indexB) => compareKeys(sortKeys[indexA], sortKeys[indexB]) || indexA - indexB)
-    .map(index => items[index])
+  const { getSortText, sortKeys } = createCollation(nameLang)
+  const keys = getSortText(joinUnquotedNames(items, nameLang)).split('\n')
+  // Each key carries its item index, so that the engine can sort strings without calling back for each comparison.
+  const indexedKeys = items.map((item, index) => `${keys[index]}\t${INDEX_OFFSET + index}`)
+  return sortKeys(indexedKeys).map(key => items[key.slice(key.lastIndexOf('\t') + 1) - INDEX_OFFSET])
 }
 
 /** Returns every item, A to Z. The array belongs to `searchIndex` and must not be modified. */

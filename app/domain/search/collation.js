@@ -34,7 +34,7 @@ function createAlphabetCollation(langCode) {
   }, new Map())
   return {
     getSortText,
-    compareKeys: (keyA, keyB) => (keyA < keyB ? -1 : keyA === keyB ? 0 : 1),
+    sortKeys: keys => keys.sort(),
     listInitials: sortedNames => sortedNames.map(name => getHeading(name.charAt(0))),
   }
 }
@@ -51,12 +51,12 @@ function createHanCollation(langCode) {
       return boundaries[nextIndex - 1]?.[0] ?? null
     })
   }
-  return { getSortText: text => text, compareKeys: compare, listInitials }
+  return { getSortText: text => text, sortKeys: keys => keys.sort(compare), listInitials }
 }
 
 /**
  * Returns the alphabetical rules of `langCode`, for names without quotes: `getSortText(text)` converts each line to
- * its sort key, `compareKeys` orders two keys, and `listInitials(sortedNames)` returns the heading of each name.
+ * its sort key, `sortKeys(keys)` sorts in place, and `listInitials(sortedNames)` returns the heading of each name.
  */
 export function createCollation(langCode) {
   return HEADING_BOUNDARIES[langCode] ? createHanCollation(langCode) : createAlphabetCollation(langCode)

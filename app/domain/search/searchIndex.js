@@ -9,7 +9,7 @@ import { stemWords } from './stemming'
  * A field holds the names of one language, one per line. Line `n` of `foldedText`, `keys` and `stemKeys` belongs to
  * `items[n]`, so an item with several spellings occurs several times.
  */
-export function createField(sourceItems, langCode, listNames) {
+function createField(sourceItems, langCode, listNames) {
   const items = []
   const names = []
   sourceItems.forEach(item => {

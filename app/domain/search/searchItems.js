@@ -14,8 +14,8 @@ const IGNORED_INPUT_PATTERN = /(?<![a-z+])\++|(?<=[\u3099-\u30fa])[b-df-hj-np-tv
  * Returns `{ items, isApproximate }`, best first, among the items that satisfy `isItemAllowed`. `isApproximate` is
  * true if none matches directly and `items` holds the closest matches. A blank query lists the items A to Z.
  */
-export function matchItems(searchIndex, query, isItemAllowed) {
-  const selectItems = items => removeDuplicates(isItemAllowed ? items.filter(item => isItemAllowed(item)) : items)
+export function matchItems(searchIndex, query, isItemAllowed = () => true) {
+  const selectItems = items => removeDuplicates(items.filter(item => isItemAllowed(item)))
   if (query.length > MAX_QUERY_LENGTH) return { items: [], isApproximate: false }
   if (query.trim() === '') return { items: selectItems(listItemsAlphabetically(searchIndex)), isApproximate: false }
 
@@ -24,7 +24,7 @@ export function matchItems(searchIndex, query, isItemAllowed) {
 
   const directItems = selectItems(findDirectMatches(searchIndex, queryWords))
   if (directItems.length > 0) return { items: directItems, isApproximate: false }
-  const closestItems = selectItems(findClosestMatches(searchIndex, queryWords))
+  const closestItems = removeDuplicates(findClosestMatches(searchIndex, query, queryWords, isItemAllowed))
   return { items: closestItems, isApproximate: closestItems.length > 0 }
 }
 

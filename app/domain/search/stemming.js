@@ -1,6 +1,6 @@
 // Plural and case endings of nouns and adjectives, in folded spelling.
 const ENDINGS_BY_LANGUAGE = {
-  en: 'ies?|(?<=[clr])y|es?|(?<![su])s',
+  en: 'ies?|(?<=[clr]|it)y|es?|(?<![su])s',
   de: '(?:e[mr]?|n|s){1,3}',
   fr: 'aux?|al(?:es?)?|e{0,2}s|ee?|x',
   it: 'h?[aeio]{1,2}',
@@ -12,12 +12,16 @@ const ENDINGS_BY_LANGUAGE = {
 }
 
 const MIN_STEM_LENGTH = 3
+// Frequent nouns with a shorter stem: Ei and Eier, pez and peces, pão and pães.
+const SHORT_STEMS = { de: ['ei'], nl: ['ei'], es: ['pe'], pt: ['p(?=a)'] }
+
+function createEndingPattern(language) {
+  const stems = [...(SHORT_STEMS[language] ?? []).map(stem => `\\b${stem}`), `[^ \\n]{${MIN_STEM_LENGTH}}`]
+  return new RegExp(`(${stems.join('|')})(?:${ENDINGS_BY_LANGUAGE[language]})(?![^ \\n])`, 'g')
+}
 
 const ENDING_PATTERNS = new Map(
-  Object.entries(ENDINGS_BY_LANGUAGE).map(([language, endings]) => [
-    language,
-    new RegExp(`([^ \\n]{${MIN_STEM_LENGTH}})(?:${endings})(?![^ \\n])`, 'g'),
-  ]),
+  Object.keys(ENDINGS_BY_LANGUAGE).map(language => [language, createEndingPattern(language)]),
 )
 
 /** "pt-BR" gives "pt". */
