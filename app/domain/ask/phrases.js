@@ -1,0 +1,72 @@
+import { getOptionIds, selectOptionId } from '../catalog/ingredients'
+import { REFINER_LABELS } from '../catalog/stations'
+import { groupByKeys } from '../collections'
+import { formatCount, formatList, formatNumber } from '../text/format'
+import { formatItemLink } from '../text/itemLinks'
+
+// A name can be in any language, so no phrase gives it an article or a plural suffix.
+
+const MAX_LISTED_ITEM_COUNT = 4
+
+export function formatStack(itemId, qty) {
+  return `${formatNumber(qty)} ${formatItemLink(itemId)}`
+}
+
+/** Links the first items and counts the rest: "A, B, C, D and 7 other items". */
+export function formatItemList(itemIds) {
+  const otherCount = itemIds.length - MAX_LISTED_ITEM_COUNT
+  if (otherCount <= 1) return formatList(itemIds.map(formatItemLink))
+  const links = itemIds.slice(0, MAX_LISTED_ITEM_COUNT).map(formatItemLink)
+  return formatList([...links, formatCount(otherCount, 'other item')])
+}
+
+/** Joins `sentences`, skipping the falsy ones. */
+export function joinSentences(...sentences) {
+  return sentences.filter(Boolean).join(' ')
+}
+
+export function lowerFirstLetter(sentence) {
+  return sentence[0].toLowerCase() + sentence.slice(1)
+}
+
+/** The item's name, then its description. */
+export function formatDefinition(item) {
+  return `${formatItemLink(item.id)}: ${lowerFirstLetter(item.description.en)}`
+}
+
+function formatIngredient(catalog, ingredient, batchCount, preferredItemIds) {
+  const qty = ingredient.qty * batchCount
+  const itemId = selectOptionId(ingredient, preferredItemIds)
+  if (ingredient.kind === 'item' || preferredItemIds.includes(itemId)) return formatStack(itemId, qty)
+  if (ingredient.categoryId) {
+    return `${formatNumber(qty)} of ${catalog.categoriesById.get(ingredient.categoryId).names.en.toLowerCase()}`
+  }
+  const substitute = ingredient.options.length === 2 ? formatItemLink(ingredient.options[1]) : 'a substitute'
+  return `${formatStack(itemId, qty)} (or ${substitute})`
+}
+
+function formatInputs(catalog, recipe, batchCount, preferredItemIds) {
+  // Each preferred item fills one any-of before any of them fills a second.
+  let unusedItemIds = preferredItemIds.filter(itemId => !recipe.inputs.some(input => input.itemId === itemId))
+  const phrases = recipe.inputs.map(ingredient => {
+    const candidateIds = [...unusedItemIds, ...preferredItemIds]
+    const usedItemId = candidateIds.find(itemId => getOptionIds(ingredient).includes(itemId))
+    unusedItemIds = unusedItemIds.filter(itemId => itemId !== usedItemId)
+    return formatIngredient(catalog, ingredient, batchCount, candidateIds)
+  })
+  // A repeated ingredient needs separate slots: one larger stack makes something else.
+  return formatList(
+    [...groupByKeys(phrases.keys(), index => [phrases[index]])].map(([phrase, slotIndexes]) =>
+      slotIndexes.length === 1 ? phrase : `${slotIndexes.length} separate stacks of ${phrase}`,
+    ),
+  )
+}
+
+/** One imperative sentence for `batchCount` batches of `recipe`. An any-of names one of `preferredItemIds` if it can. */
+export function formatInstruction(catalog, recipe, batchCount = 1, preferredItemIds = []) {
+  const inputs = formatInputs(catalog, recipe, batchCount, preferredItemIds)
+  const output = formatStack(recipe.output.itemId, recipe.output.qty * batchCount)
+  if (recipe.station === 'crafting') return `Craft ${output} from ${inputs}.`
+  if (recipe.station === 'cooking') return `Put ${inputs} in the Nutrient Processor to make ${output}.`
+  return `Refine ${inputs} into ${output} in a ${REFINER_LABELS[recipe.refinerSize]}.`
+}

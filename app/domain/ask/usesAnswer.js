@@ -1,0 +1,67 @@
+import { getConsumingRecipes } from '../catalog/catalog'
+import { groupByKeys, removeDuplicates } from '../collections'
+import { formatItemLink } from '../text/itemLinks'
+import { countBatchesForInput, createCitation, formatShortfall } from './batches'
+import { narrowToEquipment } from './equipment'
+import { formatDefinition, formatInstruction, formatItemList, joinSentences } from './phrases'
+import { findRefiningChain } from './refiningChain'
+
+const NANITE_ITEM_ID = 'nanite-cluster'
+/** An item with more products than this gets a list of them before any one recipe. */
+const MAX_PRODUCT_COUNT_FOR_INSTRUCTION = 4
+
+/** Returns the best recipe for each product. One that takes `itemId` alone is first, and one that returns it is last. */
+function selectRecipePerProduct(recipes, itemId) {
+  const orderedRecipes = removeDuplicates([
+    ...recipes.filter(recipe => recipe.station !== 'crafting' && recipe.inputs.length === 1),
+    ...recipes.filter(recipe => recipe.output.itemId !== itemId),
+    ...recipes,
+  ])
+  return [...groupByKeys(orderedRecipes, recipe => [recipe.output.itemId]).values()].map(([recipe]) => recipe)
+}
+
+function listProductIds(recipes, itemId) {
+  return recipes.map(recipe => recipe.output.itemId).filter(productId => productId !== itemId)
+}
+
+function formatOtherUses(catalog, itemId, [firstRecipe, ...otherRecipes]) {
+  const [firstStep, ...laterSteps] = findRefiningChain(catalog, itemId, NANITE_ITEM_ID)
+  if (firstStep === firstRecipe && laterSteps.length > 0) {
+    return `Keep refining to get ${listProductIds(laterSteps).map(formatItemLink).join(', then ')}.`
+  }
+  const productIds = listProductIds(otherRecipes, itemId)
+  return productIds.length > 0 && `${formatItemLink(itemId)} also goes into ${formatItemList(productIds)}.`
+}
+
+function formatUses(catalog, itemId, quantity, recipes) {
+  const [recipe] = recipes
+  if (!quantity && recipe.inputs.length > 1 && recipes.length > MAX_PRODUCT_COUNT_FOR_INSTRUCTION) {
+    return `${formatItemLink(itemId)} goes into ${formatItemList(listProductIds(recipes, itemId))}.`
+  }
+  const batchCount = countBatchesForInput(recipe, itemId, quantity)
+  return joinSentences(
+    formatInstruction(catalog, recipe, batchCount, [itemId]),
+    formatShortfall(recipe, batchCount, itemId, quantity) ?? formatOtherUses(catalog, itemId, recipes),
+  )
+}
+
+/** Answers "what is X for". */
+export function createUsesAnswer(catalog, parsedQuestion) {
+  const { itemIds, quantity } = parsedQuestion
+  const [itemId] = itemIds
+  const allRecipes = getConsumingRecipes(catalog, itemId)
+  if (allRecipes.length === 0) {
+    const definition = formatDefinition(catalog.itemsById.get(itemId))
+    return { text: joinSentences(definition, 'No refiner, crafting or cooking recipe takes it.'), citations: [] }
+  }
+
+  const { recipes: matchingRecipes, unsuitableMachine } = narrowToEquipment(allRecipes, parsedQuestion)
+  const recipes = selectRecipePerProduct(matchingRecipes, itemId)
+  return {
+    text: joinSentences(
+      unsuitableMachine && `${formatItemLink(itemId)} makes nothing in ${unsuitableMachine}.`,
+      formatUses(catalog, itemId, quantity, recipes),
+    ),
+    citations: recipes.map(recipe => createCitation(recipe, countBatchesForInput(recipe, itemId, quantity))),
+  }
+}

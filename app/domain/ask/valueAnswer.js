@@ -1,0 +1,24 @@
+import { getStackValue } from '../catalog/values'
+import { formatNumber, formatUnits } from '../text/format'
+import { formatItemLink } from '../text/itemLinks'
+import { formatStack, joinSentences } from './phrases'
+
+function formatValue(catalog, { id: itemId, baseValue }, qty) {
+  if (baseValue === null) return `${formatItemLink(itemId)} is a currency of its own, so it has no value in units.`
+  if (qty === 1) return `${formatItemLink(itemId)} is worth ${formatUnits(baseValue)}.`
+  const totalValue = getStackValue(catalog, { itemId, qty })
+  return `At ${formatNumber(baseValue)} each, ${formatStack(itemId, qty)} comes to ${formatUnits(totalValue)}.`
+}
+
+/** Answers "how much is X worth", for each item in the question. */
+export function createValueAnswer(catalog, { itemIds, quantity, ingredientQuantity }) {
+  const items = itemIds.map(itemId => catalog.itemsById.get(itemId))
+  const quantities = [quantity, ingredientQuantity]
+  return {
+    text: joinSentences(
+      ...items.map((item, index) => formatValue(catalog, item, quantities[index] ?? 1)),
+      items.some(item => item.baseValue !== null) && 'Prices vary from one star system to the next.',
+    ),
+    citations: [],
+  }
+}
