@@ -1,0 +1,102 @@
+import { observer } from 'mobx-react-lite'
+import { useWindowDimensions, View } from 'react-native'
+
+import { useLayout } from '../../context/LayoutContext'
+import { useStores } from '../../context/StoreContext'
+import { getItemName } from '../../domain/catalog/itemNames'
+import { flattenTree } from '../../domain/plan/itemTree'
+import { formatNumber } from '../../domain/text/format'
+import { useItemName } from '../../hooks/useItemName'
+import { useOpenPage } from '../../hooks/useOpenPage'
+import { createStylesHook } from '../../style/createStylesHook'
+import { SPACING } from '../../style/tokens'
+import { Card } from '../core/Card'
+import { Text } from '../core/Text'
+import { Touchable } from '../core/Touchable'
+import { ItemName } from '../item/ItemName'
+import { ItemTile, TILE_SIZES } from '../item/ItemTile'
+import { useLinkStyles } from '../item/LinkedText'
+
+const MAX_LEVEL_INDENT = 22
+const MAX_TOTAL_INDENT = 88
+const LARGE_TEXT_TOTAL_INDENT = 40
+/** The window width that the padding, the tile, a long name and a trailing button need. */
+const MIN_CONTENT_WIDTH = 264
+
+/** Returns the indent of one level. It shrinks in a deep tree, so the deepest row keeps room for its name. */
+function useLevelIndent(maxDepth) {
+  const { width } = useWindowDimensions()
+  const totalIndent = useLayout().isLargeText
+    ? LARGE_TEXT_TOTAL_INDENT
+    : Math.min(width - MIN_CONTENT_WIDTH, MAX_TOTAL_INDENT)
+  return Math.min(totalIndent / maxDepth, MAX_LEVEL_INDENT)
+}
+
+/** One `entry` of `flattenTree`, which opens the Item Page. `caption` and the `trailing` control are optional. */
+export const ItemTreeRow = observer(function ItemTreeRow({ entry, caption, trailing }) {
+  const { node, parentId, depth, maxDepth } = entry
+  const { itemId } = node
+  const styles = useStyles()
+  const linkStyles = useLinkStyles()
+  const { catalog, settings } = useStores()
+  const { isLargeText } = useLayout()
+  const openPage = useOpenPage()
+  const levelIndent = useLevelIndent(maxDepth)
+  const { name, langCode } = useItemName(itemId)
+  const quantity = formatNumber(node.qty)
+  const parentText = parentId && `for ${getItemName(catalog, parentId, settings.nameLang)}`
+  const tile = <ItemTile itemId={itemId} size={isLargeText ? TILE_SIZES.medium : TILE_SIZES.small} />
+
+  return (
+    <View style={styles.row}>
+      {Array.from({ length: depth }, (_, level) => (
+        <View key={level} style={[styles.guideLine, { width: levelIndent * 0.6, marginRight: levelIndent * 0.4 }]} />
+      ))}
+      <Touchable
+        role='link'
+        aria-label={[`${quantity} ${name}`, parentText, caption].filter(Boolean).join(', ')}
+        accessibilityLanguage={langCode}
+        onPress={() => openPage('Item', { itemId })}
+        style={styles.link}
+      >
+        {!isLargeText && tile}
+        <View style={styles.text}>
+          {isLargeText && tile}
+          <Text color='textSecondary' style={styles.phrase}>
+            {quantity}
+          </Text>
+          <ItemName itemId={itemId} style={[isLargeText ? styles.line : styles.phrase, linkStyles.link]} />
+          {caption && (
+            <Text variant='caption' color='textSecondary' style={styles.line}>
+              {caption}
+            </Text>
+          )}
+        </View>
+      </Touchable>
+      {trailing}
+    </View>
+  )
+})
+
+/** An indented list of `node`, a `{ itemId, qty, children }` tree. It mounts every row. */
+export function ItemTree({ node }) {
+  const styles = useStyles()
+
+  return (
+    <Card style={styles.card}>
+      {flattenTree(node).map(entry => (
+        <ItemTreeRow key={entry.key} entry={entry} />
+      ))}
+    </Card>
+  )
+}
+
+const useStyles = createStylesHook(colors => ({
+  card: { paddingVertical: SPACING.tight / 2 },
+  row: { flexDirection: 'row' },
+  guideLine: { borderRightWidth: 1, borderRightColor: colors.divider },
+  link: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 8, paddingVertical: 4 },
+  text: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.tight },
+  phrase: { maxWidth: '100%' },
+  line: { width: '100%' },
+}))
