@@ -1,5 +1,19 @@
-import { ScrollScreen } from '../components/core/Screen'
+import { observer } from 'mobx-react-lite'
 
-export function SolverScreen() {
-  return <ScrollScreen title='Solver' />
-}
+import { ScrollScreen } from '../components/core/Screen'
+import { CodeExamples } from '../components/puzzles/CodeExamples'
+import { CodeField } from '../components/puzzles/CodeField'
+import { CodeResult } from '../components/puzzles/CodeResult'
+import { useStores } from '../context/StoreContext'
+
+export const SolverScreen = observer(function SolverScreen() {
+  const { codeResult, setCodeText } = useStores().puzzles
+  const { terms, solutions } = codeResult
+
+  return (
+    <ScrollScreen title='Code solver'>
+      <CodeField />
+      {terms.length > 0 ? <CodeResult terms={terms} solutions={solutions} /> : <CodeExamples onSelect={setCodeText} />}
+    </ScrollScreen>
+  )
+})

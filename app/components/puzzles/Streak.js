@@ -1,0 +1,25 @@
+import { StyleSheet, View } from 'react-native'
+
+import { SPACING } from '../../style/tokens'
+import { Icon } from '../core/Icon'
+import { Text } from '../core/Text'
+
+/** The streak shares the header, which does not scroll, with the title. */
+const MAX_FONT_SCALE = 1.4
+
+export function Streak({ count }) {
+  const isActive = count > 0
+
+  return (
+    <View style={styles.row}>
+      <Icon name='fire' color={isActive ? 'primary' : 'textSecondary'} />
+      <Text variant={isActive ? 'labelBold' : 'label'} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        Streak {count}
+      </Text>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 2, paddingRight: SPACING.gap },
+})

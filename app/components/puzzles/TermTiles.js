@@ -1,0 +1,68 @@
+import { View } from 'react-native'
+
+import { CODE_LENGTH } from '../../domain/puzzles/rotationRules'
+import { fillUnknownTerm, getSpokenTerms, splitTerm, UNKNOWN_TERM } from '../../domain/puzzles/terms'
+import { createStylesHook } from '../../style/createStylesHook'
+import { SPACING } from '../../style/tokens'
+import { TermSymbol } from './TermSymbol'
+
+const SYMBOL_COLORS = { given: 'text', unknown: 'primary', revealed: 'success' }
+const UNKNOWN_CODE_SYMBOLS = Array(CODE_LENGTH).fill(UNKNOWN_TERM)
+
+function Term({ term, notation, state }) {
+  const styles = useStyles()
+  const renderTile = (symbol, index) => (
+    <View key={index} style={[styles.tile, notation === 'number' ? styles.numberTile : styles.codeTile, styles[state]]}>
+      <TermSymbol symbol={symbol} notation={notation} color={SYMBOL_COLORS[state]} />
+    </View>
+  )
+
+  if (notation === 'number') return renderTile(term)
+  const symbols = state === 'unknown' ? UNKNOWN_CODE_SYMBOLS : splitTerm(term, notation)
+  return <View style={styles.code}>{symbols.map(renderTile)}</View>
+}
+
+/** Draws numbers side by side, and codes one above another. `answer`, if given, replaces the unknown term. */
+export function TermTiles({ terms, notation, answer }) {
+  const styles = useStyles()
+  const visibleTerms = fillUnknownTerm(terms, answer ?? UNKNOWN_TERM)
+  const unknownState = answer ? 'revealed' : 'unknown'
+
+  return (
+    <View
+      accessible
+      role='img'
+      aria-label={`Code: ${getSpokenTerms(visibleTerms, notation)}`}
+      style={[styles.terms, notation === 'number' ? styles.numbers : styles.codes]}
+    >
+      {visibleTerms.map((term, index) => (
+        <Term
+          key={index}
+          term={term}
+          notation={notation}
+          state={terms[index] === UNKNOWN_TERM ? unknownState : 'given'}
+        />
+      ))}
+    </View>
+  )
+}
+
+const useStyles = createStylesHook(colors => ({
+  terms: { alignSelf: 'center', width: '100%', gap: SPACING.tight },
+  numbers: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', maxWidth: 440 },
+  codes: { maxWidth: 264 },
+  code: { flexDirection: 'row', gap: 2 },
+  tile: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1,
+    borderStyle: 'solid',
+    borderColor: colors.background,
+    borderRadius: 8,
+    backgroundColor: colors.background,
+  },
+  numberTile: { flexGrow: 1, minWidth: 36, minHeight: 58, paddingHorizontal: 3 },
+  codeTile: { flex: 1, minHeight: 38 },
+  unknown: { borderStyle: 'dashed', borderColor: colors.primary, backgroundColor: colors.surface },
+  revealed: { borderColor: colors.success },
+}))
