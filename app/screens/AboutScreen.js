@@ -1,5 +1,47 @@
+import Constants from 'expo-constants'
+import { Fragment } from 'react'
+
+import { CREDIT_SECTIONS } from '../components/about/credits'
+import { FactRow } from '../components/about/FactRow'
+import { MarkBanner } from '../components/about/MarkBanner'
+import { Notice } from '../components/about/Notice'
+import { MenuList } from '../components/core/MenuList'
 import { ScrollScreen } from '../components/core/Screen'
+import { SectionHeader } from '../components/core/SectionHeader'
+import { useStores } from '../context/StoreContext'
 
 export function AboutScreen() {
-  return <ScrollScreen title='About' />
+  const { datasetVersion, gameVersion } = useStores().dataset.manifest
+
+  return (
+    <ScrollScreen title='About'>
+      <MarkBanner title='Starladle' message='An offline recipe reference for No Man’s Sky' />
+      <Notice
+        icon='account-heart-outline'
+        title='Unofficial and fan-made'
+        message='Starladle is not affiliated with or endorsed by Hello Games. No Man’s Sky and its item names belong to Hello Games. The app uses none of the game’s artwork.'
+      />
+      <Notice
+        icon='shield-check-outline'
+        title='Your privacy'
+        message='Starladle has no ads or tracking and collects no data. Your searches and questions are answered on this device. Only tips and your device’s own sync and backup use the network.'
+      />
+      <SectionHeader title='Versions' />
+      <MenuList>
+        <FactRow title='App' value={Constants.expoConfig?.version} />
+        <FactRow title='Recipe data' value={datasetVersion} />
+        <FactRow title='No Man’s Sky' value={gameVersion} />
+      </MenuList>
+      {CREDIT_SECTIONS.map(({ title, credits }) => (
+        <Fragment key={title}>
+          <SectionHeader title={title} />
+          <MenuList>
+            {credits.map(credit => (
+              <FactRow key={credit.title} {...credit} />
+            ))}
+          </MenuList>
+        </Fragment>
+      ))}
+    </ScrollScreen>
+  )
 }

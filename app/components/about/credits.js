@@ -1,0 +1,28 @@
+export const CREDIT_SECTIONS = [
+  {
+    title: 'Data',
+    credits: [
+      {
+        title: 'Recipes, values and colours',
+        description:
+          'From the game tables published in NMS-Handbook by ApexFatality93. Checked against nms-crafting-guide by Topl1nk and the AssistantNMS app.',
+      },
+      { title: 'Item names', description: 'From the game’s language tables, published in NMSE by vectorcmdr.' },
+      {
+        title: 'Groups and descriptions',
+        description: 'Written and translated for Starladle by a language model, and not checked in the game.',
+      },
+    ],
+  },
+  {
+    title: 'Fonts and icons',
+    credits: [
+      { title: 'EB Garamond', description: '© 2017 The EB Garamond Project Authors. SIL Open Font License 1.1.' },
+      {
+        title: 'Atkinson Hyperlegible',
+        description: '© 2020 Braille Institute of America, Inc. SIL Open Font License 1.1.',
+      },
+      { title: 'Material Design Icons', description: 'By the Pictogrammers group. Apache License 2.0.' },
+    ],
+  },
+]
