@@ -38,6 +38,7 @@ function createPlatformProject(platform) {
     // The worklets Babel plugin recognises gesture callbacks only in the library's source files.
     moduleNameMapper: {
       '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
+      '^react-native-gesture-handler/jest-utils$': 'react-native-gesture-handler/src/jestUtils',
       '^react-native-gesture-handler/ReanimatedSwipeable$':
         'react-native-gesture-handler/src/components/ReanimatedSwipeable',
     },

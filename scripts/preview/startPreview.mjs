@@ -30,8 +30,18 @@ export async function startPreview() {
   const origin = `http://127.0.0.1:${server.address().port}`
   const browser = await launchChromium()
 
-  /** Opens the app at `path` on a new touch device. `records` holds version 1 values by record key. */
-  async function openPage({ path = '/', device = DEVICES.phone, fontScale = 1, records = {}, ...pageOptions } = {}) {
+  /**
+   * Opens the app at `path` on a new touch device. `records` holds version 1 values by record key, and
+   * `onCreate(page)` runs before the first request.
+   */
+  async function openPage({
+    path = '/',
+    device = DEVICES.phone,
+    fontScale = 1,
+    records = {},
+    onCreate,
+    ...pageOptions
+  } = {}) {
     const page = await browser.newPage({
       viewport: device.viewport,
       hasTouch: true,
@@ -40,6 +50,7 @@ export async function startPreview() {
       storageState: createStorageState(origin, records),
       ...pageOptions,
     })
+    onCreate?.(page)
     page.setDefaultTimeout(ACTION_TIMEOUT_MS)
     const devTools = await page.context().newCDPSession(page)
     await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: device.insets })

@@ -1,5 +1,5 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native'
-import { Dimensions } from 'react-native'
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native'
+import { Dimensions, View } from 'react-native'
 
 import { App } from '../../App'
 import { FakeTipStore } from '../../dev/FakeTipStore'
@@ -23,11 +23,7 @@ export function setWindow(window) {
   act(() => Dimensions.set({ window, screen: window }))
 }
 
-/**
- * Renders the whole app with real stores and fake services. `url` is a deep link that launches it, and any other
- * option replaces the service of that name. Returns the render result with its `services`.
- */
-export async function renderApp({ window = PHONE_WINDOW, url, dataset, ...serviceOverrides } = {}) {
+function createServices({ url, ...serviceOverrides }) {
   const services = {
     storage: new FakeStorage(),
     pinSync: new FakePinSync(),
@@ -37,12 +33,35 @@ export async function renderApp({ window = PHONE_WINDOW, url, dataset, ...servic
     ...serviceOverrides,
   }
   if (url) services.systemIntegration.deliverRoute(url)
-  setWindow(window)
+  return services
+}
 
-  const result = render(<App services={services} dataset={dataset} />)
+async function renderUntilReady(element, window) {
+  setWindow(window)
+  const result = render(element)
   // The records load, then the launch link opens, then its list draws.
   for (let phase = 0; phase < 3; phase++) await advanceTime()
-  return { ...result, services }
+  return result
+}
+
+/**
+ * Renders the whole app with real stores and fake services. `url` is a deep link that launches it, and any other
+ * option replaces the service of that name. Returns the render result with its `services`.
+ */
+export async function renderApp({ window = PHONE_WINDOW, dataset, ...serviceOptions } = {}) {
+  const services = createServices(serviceOptions)
+  return { ...(await renderUntilReady(<App services={services} dataset={dataset} />, window)), services }
+}
+
+/** Renders one app for each element of `serviceOptionsList`. Returns the queries of each. */
+export async function renderApps(serviceOptionsList) {
+  const apps = serviceOptionsList.map((serviceOptions, index) => (
+    <View key={index} testID='device'>
+      <App services={createServices(serviceOptions)} />
+    </View>
+  ))
+  await renderUntilReady(<View>{apps}</View>, PHONE_WINDOW)
+  return screen.getAllByTestId('device').map(within)
 }
 
 export async function pressByRole(role, name, queries = screen) {

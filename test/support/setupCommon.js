@@ -2,6 +2,8 @@ import * as fc from 'fast-check'
 import { format } from 'node:util'
 
 const PROPERTY_TEST_SEED = 824
+/** Reanimated logs this for the sortable list, because Jest's ScrollView has no native view tag. */
+const MISSING_VIEW_TAG_WARNING = 'animatedRef is not initialized in useScrollOffset'
 
 fc.configureGlobal({ seed: PROPERTY_TEST_SEED })
 
@@ -15,6 +17,6 @@ beforeEach(() => {
 })
 
 afterEach(() => {
-  const messages = consoleMessages.splice(0)
+  const messages = consoleMessages.splice(0).filter(message => !message.includes(MISSING_VIEW_TAG_WARNING))
   if (messages.length > 0) throw new Error(`unexpected console output:\n${messages.join('\n')}`)
 })

@@ -1,5 +1,6 @@
 import { useRef } from 'react'
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native'
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native'
+import Animated from 'react-native-reanimated'
 
 import { useLayout } from '../../context/LayoutContext'
 import { useScrollProps } from '../../hooks/useScrollProps'
@@ -35,7 +36,7 @@ export function ScrollScreen({ scrollRef, onScroll, children, ...screenProps }) 
 
   return (
     <Screen {...screenProps}>
-      <ScrollView
+      <Animated.ScrollView
         ref={ref}
         onScroll={onScroll}
         scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
@@ -43,7 +44,7 @@ export function ScrollScreen({ scrollRef, onScroll, children, ...screenProps }) 
         contentContainerStyle={[scrollProps.contentContainerStyle, styles.scrollContent]}
       >
         {children}
-      </ScrollView>
+      </Animated.ScrollView>
     </Screen>
   )
 }

@@ -32,7 +32,7 @@ const PinnedRow = memo(function PinnedRow({ recipe }) {
   ]
   const dragHandle = (
     <Sortable.Handle style={styles.dragHandle}>
-      <Icon name='drag-horizontal-variant' size={22} />
+      <Icon name='drag-horizontal-variant' size={22} testID='drag-handle' />
     </Sortable.Handle>
   )
 

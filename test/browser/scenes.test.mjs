@@ -1,0 +1,53 @@
+import axe from 'axe-core'
+import assert from 'node:assert/strict'
+import { after, before, describe, test } from 'node:test'
+
+import { startPreview } from '../../scripts/preview/startPreview.mjs'
+import { loadScenes, openScene } from '../../scripts/screenshots/loadScenes.mjs'
+
+const preview = await startPreview()
+const scenes = await loadScenes()
+
+after(() => preview.stop())
+
+async function listSeriousViolations(page) {
+  await page.evaluate(axe.source)
+  const { violations } = await page.evaluate(() => window.axe.run({ resultTypes: ['violations'], preload: false }))
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map(node => `${id}: ${node.html}`))
+}
+
+for (const scene of scenes) {
+  describe(scene.name, () => {
+    const requestUrls = []
+    const pageErrors = []
+    let page
+
+    before(async () => {
+      function recordEvents(newPage) {
+        newPage.on('request', request => requestUrls.push(request.url()))
+        newPage.on('pageerror', error => pageErrors.push(error.message))
+      }
+      async function prepareOffline(loadedPage) {
+        await loadedPage.context().setOffline(true)
+        await scene.prepare?.(loadedPage)
+      }
+      page = await openScene(preview, { ...scene, prepare: prepareOffline }, { onCreate: recordEvents })
+    })
+
+    after(() => page?.close())
+
+    test('opens offline without an error', () => {
+      assert.deepEqual(pageErrors, [])
+    })
+
+    test('requests only its own origin', () => {
+      assert.deepEqual(new Set(requestUrls.map(url => new URL(url).origin)), new Set([preview.origin]))
+    })
+
+    test('has no serious accessibility violation', async () => {
+      assert.deepEqual(await listSeriousViolations(page), [])
+    })
+  })
+}
