@@ -1,3 +1,166 @@
+import { actionBound, computed, computedStruct, makeObservable, observable, observableRef } from 'mobx'
+import * as v from 'valibot'
+
+import { buildPlan } from '../domain/plan/buildPlan'
+import { buildGatherRows, buildStepRows, buildTargetRows, buildTreeRows } from '../domain/plan/planRows'
+import * as planState from '../domain/plan/planState'
+import { MAX_QUANTITY, MIN_QUANTITY } from '../domain/quantity'
+
+const quantitySchema = v.pipe(v.number(), v.integer(), v.minValue(MIN_QUANTITY), v.maxValue(MAX_QUANTITY))
+
+const PLAN_RECORD = {
+  key: 'plan',
+  schema: v.object({
+    targets: v.array(v.object({ itemId: v.string(), qty: quantitySchema, recipeId: v.optional(v.string()) })),
+    choices: v.record(v.string(), v.object({ recipeId: v.nullable(v.string()), optionIds: v.array(v.string()) })),
+    heldQuantities: v.record(v.string(), quantitySchema),
+    checkedQuantities: v.record(v.string(), v.number()),
+  }),
+  defaultValue: planState.EMPTY_PLAN_STATE,
+  migrations: [],
+}
+
 export class PlanStore {
-  async load() {}
+  /** The stored record. It is immutable, so an earlier value can be passed to `restoreRemoved`. */
+  state = PLAN_RECORD.defaultValue
+  /** `gather`, `steps` or `tree`. */
+  view = 'gather'
+  isTargetListExpanded = false
+
+  #catalog
+  #records
+
+  constructor({ catalog, records }) {
+    this.#catalog = catalog
+    this.#records = records
+    makeObservable(this, {
+      state: observableRef,
+      view: observable,
+      isTargetListExpanded: observable,
+      request: computedStruct,
+      result: computed,
+      rows: computed,
+      targetCount: computed,
+      checkedCount: computed,
+      hasChoices: computed,
+      applyRecord: actionBound,
+      selectView: actionBound,
+      toggleTargetList: actionBound,
+      addTarget: actionBound,
+      setTargetQty: actionBound,
+      removeTarget: actionBound,
+      setChoice: actionBound,
+      setHeldQty: actionBound,
+      toggleChecked: actionBound,
+      resetChoices: actionBound,
+      clearPlan: actionBound,
+      restoreRemoved: actionBound,
+    })
+  }
+
+  /** The input of `buildPlan`. It is compared by structure, so checking a material rebuilds nothing. */
+  get request() {
+    const { targets, choices, heldQuantities } = this.state
+    return { targets, choices, heldQuantities }
+  }
+
+  get result() {
+    return buildPlan(this.#catalog, this.request)
+  }
+
+  get rows() {
+    return [...buildTargetRows(this.request.targets, this.isTargetListExpanded), ...this.#buildViewRows()]
+  }
+
+  get targetCount() {
+    return this.state.targets.length
+  }
+
+  get checkedCount() {
+    return Object.keys(this.state.checkedQuantities).length
+  }
+
+  get hasChoices() {
+    return Object.keys({ ...this.state.choices, ...this.state.heldQuantities }).length > 0
+  }
+
+  findTarget(itemId) {
+    return planState.findTarget(this.state, itemId)
+  }
+
+  isChecked(itemId) {
+    return computed(() => itemId in this.state.checkedQuantities).get()
+  }
+
+  async load() {
+    this.applyRecord(await this.#records.load(PLAN_RECORD))
+  }
+
+  applyRecord(record) {
+    this.#setState(planState.filterItems(record, itemId => this.#catalog.itemsById.has(itemId)))
+  }
+
+  selectView(view) {
+    this.view = view
+  }
+
+  toggleTargetList() {
+    this.isTargetListExpanded = !this.isTargetListExpanded
+  }
+
+  addTarget(target) {
+    this.#saveState(planState.addTarget(this.state, target))
+  }
+
+  setTargetQty(itemId, qty) {
+    this.#saveState(planState.setTargetQty(this.state, itemId, qty))
+  }
+
+  /** Also removes the choices and held amounts that no other target uses, so they cannot affect a later plan. */
+  removeTarget(itemId) {
+    const state = planState.removeTarget(this.state, itemId)
+    const { productions } = buildPlan(this.#catalog, state).graph
+    this.#saveState(planState.filterItems(state, otherId => productions.has(otherId)))
+  }
+
+  setChoice(itemId, choice) {
+    this.#saveState(planState.setChoice(this.#catalog, this.state, itemId, choice))
+  }
+
+  setHeldQty(itemId, qty) {
+    this.#saveState(planState.setHeldQty(this.state, itemId, qty))
+  }
+
+  toggleChecked(material) {
+    this.#saveState(planState.toggleChecked(this.state, material))
+  }
+
+  resetChoices() {
+    this.#saveState({ ...this.state, choices: {}, heldQuantities: {} })
+  }
+
+  clearPlan() {
+    this.#saveState(planState.EMPTY_PLAN_STATE)
+  }
+
+  restoreRemoved(previousState) {
+    this.#saveState(planState.restoreRemoved(this.state, previousState))
+  }
+
+  #buildViewRows() {
+    if (this.view === 'steps') return buildStepRows(this.#catalog, this.result)
+    if (this.view === 'tree') return buildTreeRows(this.#catalog, this.result, this.request.targets)
+    return buildGatherRows(this.result)
+  }
+
+  #setState(state) {
+    // `result` is derived from `this.state`, so the new materials are known only after the first assignment.
+    this.state = state
+    this.state = planState.reconcileChecked(state, this.result.materials)
+  }
+
+  #saveState(state) {
+    this.#setState(state)
+    this.#records.save(PLAN_RECORD, this.state)
+  }
 }

@@ -14,9 +14,9 @@ const TITLE_MAX_FONT_SCALE = 1.4
 
 /**
  * A modal bottom card, visible while mounted. Its children scroll. With `hasList` the sheet has its full height and
- * the child is a list that scrolls by itself.
+ * the child is a list that scrolls by itself. `onBack` adds a Back button for a second page, and handles Android Back.
  */
-export function Sheet({ title, langCode, onClose, hasList = false, children }) {
+export function Sheet({ title, langCode, onClose, onBack, hasList = false, children }) {
   const styles = useStyles()
   const insets = useSafeAreaInsets()
   const dragOffset = useSharedValue(0)
@@ -37,7 +37,7 @@ export function Sheet({ title, langCode, onClose, hasList = false, children }) {
       animationType='fade'
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       aria-label={title}
-      onRequestClose={onClose}
+      onRequestClose={onBack ?? onClose}
     >
       <GestureHandlerRootView style={styles.backdrop}>
         <KeyboardAvoidingView
@@ -46,13 +46,14 @@ export function Sheet({ title, langCode, onClose, hasList = false, children }) {
         >
           <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
           <Animated.View
-            onAccessibilityEscape={onClose}
+            onAccessibilityEscape={onBack ?? onClose}
             style={[styles.card, hasList && styles.fullHeight, { paddingBottom: insets.bottom }, dragStyle]}
           >
             <GestureDetector gesture={dragGesture}>
               <View collapsable={false}>
                 <View style={styles.handle} />
                 <View style={styles.titleRow}>
+                  {onBack && <IconButton icon='arrow-left' label='Back' onPress={onBack} style={styles.backButton} />}
                   <Heading
                     variant='title'
                     langCode={langCode}
@@ -100,6 +101,7 @@ const useStyles = createStylesHook(colors => ({
     backgroundColor: colors.divider,
   },
   titleRow: { flexDirection: 'row', alignItems: 'center', padding: SPACING.tight, paddingLeft: SPACING.screen },
+  backButton: { marginLeft: -SPACING.gap },
   title: { flex: 1 },
   content: { gap: SPACING.gap, paddingHorizontal: SPACING.screen, paddingBottom: SPACING.screen },
 }))

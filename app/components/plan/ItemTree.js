@@ -45,7 +45,6 @@ export const ItemTreeRow = observer(function ItemTreeRow({ entry, caption, trail
   const { name, langCode } = useItemName(itemId)
   const quantity = formatNumber(node.qty)
   const parentText = parentId && `for ${getItemName(catalog, parentId, settings.nameLang)}`
-  const tile = <ItemTile itemId={itemId} size={isLargeText ? TILE_SIZES.medium : TILE_SIZES.small} />
 
   return (
     <View style={styles.row}>
@@ -57,17 +56,16 @@ export const ItemTreeRow = observer(function ItemTreeRow({ entry, caption, trail
         aria-label={[`${quantity} ${name}`, parentText, caption].filter(Boolean).join(', ')}
         accessibilityLanguage={langCode}
         onPress={() => openPage('Item', { itemId })}
-        style={styles.link}
+        style={[styles.link, !isLargeText && styles.inlineLink]}
       >
-        {!isLargeText && tile}
-        <View style={styles.text}>
-          {isLargeText && tile}
+        <ItemTile itemId={itemId} size={isLargeText ? TILE_SIZES.medium : TILE_SIZES.small} />
+        <View style={[styles.text, !isLargeText && styles.fill]}>
           <Text color='textSecondary' style={styles.phrase}>
             {quantity}
           </Text>
-          <ItemName itemId={itemId} style={[isLargeText ? styles.line : styles.phrase, linkStyles.link]} />
+          <ItemName itemId={itemId} style={[styles.phrase, linkStyles.link]} />
           {caption && (
-            <Text variant='caption' color='textSecondary' style={styles.line}>
+            <Text variant='caption' color='textSecondary' style={styles.caption}>
               {caption}
             </Text>
           )}
@@ -95,8 +93,10 @@ const useStyles = createStylesHook(colors => ({
   card: { paddingVertical: SPACING.tight / 2 },
   row: { flexDirection: 'row' },
   guideLine: { borderRightWidth: 1, borderRightColor: colors.divider },
-  link: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 8, paddingVertical: 4 },
-  text: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.tight },
+  link: { flex: 1, paddingVertical: 4 },
+  inlineLink: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  fill: { flex: 1 },
+  text: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.tight },
   phrase: { maxWidth: '100%' },
-  line: { width: '100%' },
+  caption: { width: '100%' },
 }))

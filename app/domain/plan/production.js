@@ -35,3 +35,13 @@ export function createProduction(recipe, optionIds = []) {
 export function countBatches(production, missingQty) {
   return Math.ceil(Math.max(missingQty, 0) / production.netYield)
 }
+
+/** Returns the recipe of `production` with each any-of replaced by the selected item, for display. */
+export function getResolvedRecipe({ recipe, inputs }) {
+  return { ...recipe, inputs: inputs.map(input => ({ kind: 'item', ...input })) }
+}
+
+/** Returns the choice that selects `production`. Without a production, the choice gathers the item. */
+export function createChoice(production) {
+  return { recipeId: production?.recipe.id ?? null, optionIds: production?.inputs.map(input => input.itemId) ?? [] }
+}

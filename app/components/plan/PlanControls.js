@@ -1,0 +1,92 @@
+import { observer } from 'mobx-react-lite'
+import { Share, StyleSheet, View } from 'react-native'
+
+import { useStores } from '../../context/StoreContext'
+import { formatPlanText } from '../../domain/plan/planText'
+import { useOpenSearch } from '../../hooks/useOpenSearch'
+import { SPACING } from '../../style/tokens'
+import { Button } from '../core/Button'
+import { IconButton } from '../core/IconButton'
+import { SegmentedControl } from '../core/SegmentedControl'
+import { useUndoableRemoval } from './useUndoableRemoval'
+
+const VIEW_OPTIONS = [
+  { value: 'gather', label: 'Gather', icon: 'pickaxe' },
+  { value: 'steps', label: 'Steps', icon: 'format-list-numbered' },
+  { value: 'tree', label: 'Tree', icon: 'file-tree-outline' },
+]
+
+export const ViewControl = observer(function ViewControl() {
+  const { view, selectView } = useStores().plan
+
+  return (
+    <View style={styles.viewControl}>
+      <SegmentedControl label='Plan view' options={VIEW_OPTIONS} value={view} onChange={selectView} />
+    </View>
+  )
+})
+
+export const TargetListToggle = observer(function TargetListToggle() {
+  const { isTargetListExpanded, targetCount, toggleTargetList } = useStores().plan
+
+  return (
+    <Button
+      variant='plain'
+      icon={isTargetListExpanded ? 'chevron-up' : 'chevron-down'}
+      label={isTargetListExpanded ? 'Show fewer' : `Show all ${targetCount}`}
+      aria-expanded={isTargetListExpanded}
+      onPress={toggleTargetList}
+      style={styles.toggle}
+    />
+  )
+})
+
+export const PlanActions = observer(function PlanActions() {
+  const { plan } = useStores()
+  const openSearch = useOpenSearch()
+  const removeWithUndo = useUndoableRemoval()
+
+  return (
+    <View style={styles.actions}>
+      <Button variant='secondary' icon='plus' label='Add an item' onPress={openSearch} style={styles.action} />
+      {plan.hasChoices && (
+        <Button
+          variant='secondary'
+          icon='restore'
+          label='Reset choices'
+          onPress={() => removeWithUndo('Recipes and amounts reset', plan.resetChoices)}
+          style={styles.action}
+        />
+      )}
+      <Button
+        variant='secondary'
+        icon='trash-can-outline'
+        label='Clear plan'
+        onPress={() => removeWithUndo('Plan cleared', plan.clearPlan)}
+        style={styles.action}
+      />
+    </View>
+  )
+})
+
+export function SharePlanButton() {
+  const { catalog, plan, settings, toast } = useStores()
+
+  async function sharePlan() {
+    const message = formatPlanText(catalog, plan.state, plan.result, settings.nameLang)
+    try {
+      await Share.share({ message })
+    } catch {
+      toast.show('Couldn’t share the plan. Try again.')
+    }
+  }
+
+  return <IconButton icon='export-variant' label='Share plan' onPress={sharePlan} />
+}
+
+const styles = StyleSheet.create({
+  viewControl: { paddingVertical: SPACING.tight },
+  toggle: { marginVertical: -SPACING.tight },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.gap, paddingTop: SPACING.section },
+  action: { flexGrow: 1 },
+})

@@ -1,0 +1,87 @@
+import { FlashList } from '@shopify/flash-list'
+import { observer } from 'mobx-react-lite'
+import { useCallback, useRef } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { useStores } from '../../context/StoreContext'
+import { useScrollProps } from '../../hooks/useScrollProps'
+import { SPACING } from '../../style/tokens'
+import { SectionHeader } from '../core/SectionHeader'
+import { Text } from '../core/Text'
+import { ROW_LIST_PROPS } from '../list/RowList'
+import { EditItemButton } from './EditItemButton'
+import { GatherProgress } from './GatherProgress'
+import { ItemTreeRow } from './ItemTree'
+import { PanelRow } from './PanelRow'
+import { PlanActions, TargetListToggle, ViewControl } from './PlanControls'
+import { MaterialRow, StackRow } from './StackRows'
+import { StepRow } from './StepRow'
+import { TargetRow } from './TargetRow'
+
+const PANEL_ROW_TYPES = ['material', 'stack', 'node']
+
+function renderRowContent(row, onEdit) {
+  switch (row.type) {
+    case 'target':
+      // The key stops a recycled cell from showing the text that was typed for another target.
+      return <TargetRow key={row.key} itemId={row.target.itemId} qty={row.target.qty} onEdit={onEdit} />
+    case 'targetToggle':
+      return <TargetListToggle />
+    case 'viewControl':
+      return <ViewControl />
+    case 'progress':
+      return <GatherProgress />
+    case 'material':
+      return <MaterialRow stack={row.stack} caption={row.caption} onEdit={onEdit} />
+    case 'stack':
+      return <StackRow stack={row.stack} onEdit={onEdit} />
+    case 'step':
+      return <StepRow step={row.step} />
+    case 'node':
+      return (
+        <ItemTreeRow
+          entry={row.entry}
+          caption={row.caption}
+          trailing={<EditItemButton itemId={row.entry.node.itemId} onEdit={onEdit} />}
+        />
+      )
+    case 'heading':
+      return <SectionHeader title={row.title} />
+    case 'note':
+      return <Text color='textSecondary'>{row.text}</Text>
+  }
+}
+
+/** The targets and the selected view as one virtualised list. `onEdit(itemId)` must keep its identity. */
+export const PlanList = observer(function PlanList({ onEdit }) {
+  const { rows } = useStores().plan
+  const listRef = useRef(null)
+  const scrollProps = useScrollProps(listRef)
+
+  const renderRow = useCallback(
+    ({ item: row }) =>
+      PANEL_ROW_TYPES.includes(row.type) ? (
+        <PanelRow isFirst={row.isFirst} isLast={row.isLast}>
+          {renderRowContent(row, onEdit)}
+        </PanelRow>
+      ) : (
+        <View style={styles.row}>{renderRowContent(row, onEdit)}</View>
+      ),
+    [onEdit],
+  )
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={rows}
+      renderItem={renderRow}
+      ListFooterComponent={<PlanActions />}
+      {...ROW_LIST_PROPS}
+      {...scrollProps}
+    />
+  )
+})
+
+const styles = StyleSheet.create({
+  row: { paddingTop: SPACING.gap },
+})

@@ -1,0 +1,97 @@
+import { observer } from 'mobx-react-lite'
+import { StyleSheet, View } from 'react-native'
+
+import { useLayout } from '../../context/LayoutContext'
+import { useStores } from '../../context/StoreContext'
+import { formatNumber } from '../../domain/text/format'
+import { playHaptic } from '../../haptics'
+import { useItemName } from '../../hooks/useItemName'
+import { useOpenPage } from '../../hooks/useOpenPage'
+import { SPACING } from '../../style/tokens'
+import { Icon } from '../core/Icon'
+import { Text } from '../core/Text'
+import { Touchable } from '../core/Touchable'
+import { ItemName } from '../item/ItemName'
+import { ItemTile, TILE_SIZES } from '../item/ItemTile'
+import { EditItemButton } from './EditItemButton'
+
+/** A quantity of an item. It opens the Item Page unless `touchableProps` has its own `role` and `onPress`. */
+export const StackRow = observer(function StackRow({ stack, caption, leading, isStruck, onEdit, ...touchableProps }) {
+  const { itemId } = stack
+  const { isLargeText } = useLayout()
+  const openPage = useOpenPage()
+  const { name, langCode } = useItemName(itemId)
+  const quantity = formatNumber(stack.qty)
+  const color = isStruck ? 'textSecondary' : 'text'
+
+  return (
+    <View style={styles.row}>
+      <Touchable
+        role='link'
+        aria-label={[`${quantity} ${name}`, caption].filter(Boolean).join(', ')}
+        accessibilityLanguage={langCode}
+        onPress={() => openPage('Item', { itemId })}
+        style={[styles.content, !isLargeText && styles.line]}
+        {...touchableProps}
+      >
+        <View style={styles.line}>
+          {leading}
+          <ItemTile itemId={itemId} size={TILE_SIZES.medium} />
+        </View>
+        <View style={[styles.text, !isLargeText && styles.fill]}>
+          <Text variant='bodyBold' color={color} style={styles.phrase}>
+            {quantity}
+          </Text>
+          <ItemName itemId={itemId} color={color} style={[styles.phrase, isStruck && styles.struck]} />
+          {caption && (
+            <Text variant='caption' color='textSecondary' style={styles.caption}>
+              {caption}
+            </Text>
+          )}
+        </View>
+      </Touchable>
+      <EditItemButton itemId={itemId} onEdit={onEdit} />
+    </View>
+  )
+})
+
+/** A `StackRow` that is a checkbox. */
+export const MaterialRow = observer(function MaterialRow({ stack, caption, onEdit }) {
+  const { plan } = useStores()
+  const isChecked = plan.isChecked(stack.itemId)
+
+  function toggleChecked() {
+    playHaptic()
+    plan.toggleChecked(stack)
+  }
+
+  return (
+    <StackRow
+      role='checkbox'
+      aria-checked={isChecked}
+      stack={stack}
+      caption={caption}
+      isStruck={isChecked}
+      leading={
+        <Icon
+          name={isChecked ? 'check-circle' : 'circle-outline'}
+          size={24}
+          color={isChecked ? 'primary' : 'textSecondary'}
+        />
+      }
+      onPress={toggleChecked}
+      onEdit={onEdit}
+    />
+  )
+})
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  content: { flex: 1, paddingVertical: SPACING.tight },
+  line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gap },
+  text: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.tight },
+  fill: { flex: 1 },
+  phrase: { maxWidth: '100%' },
+  struck: { textDecorationLine: 'line-through' },
+  caption: { width: '100%' },
+})

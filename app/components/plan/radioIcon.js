@@ -1,0 +1,3 @@
+export function getRadioIcon(isSelected) {
+  return isSelected ? 'radiobox-marked' : 'radiobox-blank'
+}

@@ -1,0 +1,91 @@
+import { MAX_QUANTITY } from '../quantity'
+import { createChoice, createProduction, selectRecipe } from './production'
+
+/** The input of `buildPlan`, and `checkedQuantities`: the required quantity of each checked material. */
+export const EMPTY_PLAN_STATE = { targets: [], choices: {}, heldQuantities: {}, checkedQuantities: {} }
+
+function filterByItemId(valuesByItemId, isItemKept) {
+  return Object.fromEntries(Object.entries(valuesByItemId).filter(([itemId]) => isItemKept(itemId)))
+}
+
+function omitItem(valuesByItemId, itemId) {
+  return filterByItemId(valuesByItemId, otherId => otherId !== itemId)
+}
+
+export function findTarget(state, itemId) {
+  return state.targets.find(target => target.itemId === itemId)
+}
+
+/** Removes every reference to the items for which `isItemKept(itemId)` is false. */
+export function filterItems(state, isItemKept) {
+  return {
+    targets: state.targets.filter(target => isItemKept(target.itemId)),
+    choices: filterByItemId(state.choices, isItemKept),
+    heldQuantities: filterByItemId(state.heldQuantities, isItemKept),
+    checkedQuantities: filterByItemId(state.checkedQuantities, isItemKept),
+  }
+}
+
+export function removeTarget(state, itemId) {
+  return { ...state, targets: state.targets.filter(target => target.itemId !== itemId) }
+}
+
+/** Adds `qty` to a target, up to `MAX_QUANTITY`, and moves it to the front. A `recipeId` replaces its recipe. */
+export function addTarget(state, { itemId, qty, recipeId }) {
+  const previousTarget = findTarget(state, itemId)
+  const target = {
+    itemId,
+    qty: Math.min((previousTarget?.qty ?? 0) + qty, MAX_QUANTITY),
+    recipeId: recipeId ?? previousTarget?.recipeId,
+  }
+  const replacesChoice = recipeId && state.choices[itemId]?.recipeId !== recipeId
+  return {
+    ...state,
+    targets: [target, ...removeTarget(state, itemId).targets],
+    choices: replacesChoice ? omitItem(state.choices, itemId) : state.choices,
+  }
+}
+
+export function setTargetQty(state, itemId, qty) {
+  return { ...state, targets: state.targets.map(target => (target.itemId === itemId ? { ...target, qty } : target)) }
+}
+
+/** Stores `choice` only if it differs from the item's default. */
+export function setChoice(catalog, state, itemId, choice) {
+  const initialRecipe = selectRecipe(catalog, itemId, findTarget(state, itemId))
+  const initialChoice = createChoice(initialRecipe && createProduction(initialRecipe))
+  const isInitial =
+    choice.recipeId === initialChoice.recipeId &&
+    choice.optionIds.every((optionId, index) => optionId === initialChoice.optionIds[index])
+  return { ...state, choices: isInitial ? omitItem(state.choices, itemId) : { ...state.choices, [itemId]: choice } }
+}
+
+export function setHeldQty(state, itemId, qty) {
+  const { heldQuantities } = state
+  return { ...state, heldQuantities: qty > 0 ? { ...heldQuantities, [itemId]: qty } : omitItem(heldQuantities, itemId) }
+}
+
+export function toggleChecked(state, { itemId, qty }) {
+  const quantities = state.checkedQuantities
+  const checkedQuantities = itemId in quantities ? omitItem(quantities, itemId) : { ...quantities, [itemId]: qty }
+  return { ...state, checkedQuantities }
+}
+
+/** Unchecks each item that is not in `materials`, or whose required quantity has increased. */
+export function reconcileChecked(state, materials) {
+  const checkedMaterials = materials.filter(({ itemId, qty }) => qty <= (state.checkedQuantities[itemId] ?? 0))
+  return { ...state, checkedQuantities: Object.fromEntries(checkedMaterials.map(({ itemId, qty }) => [itemId, qty])) }
+}
+
+/** Restores what `state` lacks of `previousState`, and keeps the edits that were made since. */
+export function restoreRemoved(state, previousState) {
+  return {
+    targets: [
+      ...state.targets.filter(target => !findTarget(previousState, target.itemId)),
+      ...previousState.targets.map(target => findTarget(state, target.itemId) ?? target),
+    ],
+    choices: { ...previousState.choices, ...state.choices },
+    heldQuantities: { ...previousState.heldQuantities, ...state.heldQuantities },
+    checkedQuantities: { ...state.checkedQuantities, ...previousState.checkedQuantities },
+  }
+}
