@@ -1,5 +1,56 @@
-import { ScrollScreen } from '../components/core/Screen'
+import { observer } from 'mobx-react-lite'
+import { useState } from 'react'
+import { StyleSheet, View } from 'react-native'
 
-export function CombineScreen() {
-  return <ScrollScreen title='Combine' />
+import { CombineResults } from '../components/combine/CombineResults'
+import { IngredientPicker } from '../components/combine/IngredientPicker'
+import { Screen } from '../components/core/Screen'
+import { SearchField } from '../components/search/SearchField'
+import { useStores } from '../context/StoreContext'
+import { searchIngredients } from '../domain/combine/suggestItems'
+import { CombineStore } from '../store/CombineStore'
+import { SPACING } from '../style/tokens'
+
+/** A page opened for `itemId` has its own store, so it changes no other page. More reopens the app's shared one. */
+function useCombineStore(itemId) {
+  const { catalog, combine } = useStores()
+  const [store] = useState(() => (itemId ? new CombineStore({ catalog, heldItemIds: [itemId] }) : combine))
+  return store
 }
+
+const IngredientField = observer(function IngredientField({ combine }) {
+  const { search } = useStores()
+
+  function addBestMatch() {
+    if (!combine.hasQuery) return
+    const [item] = searchIngredients(search.searchIndex, combine.query).items
+    if (item) combine.addItem(item.id)
+  }
+
+  return (
+    <View style={styles.field}>
+      <SearchField
+        label='Add an item'
+        value={combine.query}
+        onChangeText={combine.setQuery}
+        enterKeyHint='done'
+        onSubmitEditing={addBestMatch}
+      />
+    </View>
+  )
+})
+
+export const CombineScreen = observer(function CombineScreen({ route }) {
+  const combine = useCombineStore(route.params?.itemId)
+
+  return (
+    <Screen title='Combine'>
+      <IngredientField combine={combine} />
+      {combine.hasQuery ? <IngredientPicker combine={combine} /> : <CombineResults combine={combine} />}
+    </Screen>
+  )
+})
+
+const styles = StyleSheet.create({
+  field: { paddingHorizontal: SPACING.screen, paddingVertical: SPACING.gap },
+})

@@ -1,7 +1,7 @@
 import { getConsumingRecipes } from '../catalog/catalog'
 import { getDefaultOptionId, getOptionIds } from '../catalog/ingredients'
 import { getMargin, getStackValue } from '../catalog/values'
-import { removeDuplicates, sortByKeys } from '../collections'
+import { groupByKeys, removeDuplicates, sortByKeys } from '../collections'
 
 // A match is `{ recipe, optionIds, missingInputs, margin }`:
 // - `optionIds[index]` is the item used for `recipe.inputs[index]`.
@@ -66,28 +66,34 @@ export function matchRecipesTakingAll(catalog, itemIds) {
 }
 
 /** Returns the first item that satisfies every one of `ingredients`, or undefined. */
-function findSharedOptionId([ingredient, ...otherIngredients]) {
-  return getOptionIds(ingredient).find(itemId => otherIngredients.every(other => acceptsItem(other, itemId)))
+function findSharedOptionId(ingredients) {
+  if (ingredients.length === 0) return undefined
+  return getOptionIds(ingredients[0]).find(itemId => ingredients.every(ingredient => acceptsItem(ingredient, itemId)))
+}
+
+/** Returns the distinct items that `match` lacks. */
+export function listMissingItemIds(match) {
+  return removeDuplicates(match.missingInputs.map(missingInput => missingInput.itemId))
 }
 
 /**
- * Returns `{ completeMatches, partialMatches }`, each with the best margin first. A complete match needs only items in
- * `heldItemIds`. A partial match uses a held item and lacks one other item, which all its `missingInputs` name. An
- * any-of is priced by its cheapest held option.
+ * Matches every recipe that takes one of `heldItemIds`. Returns three lists, each with the best margin first:
+ * `completeMatches` need only held items, `partialMatches` lack one item, which all their `missingInputs` name, and
+ * `distantMatches` lack two. An any-of is priced by its cheapest held option.
  */
 export function matchHeldItems(catalog, heldItemIds) {
   const sortedIds = sortCheapestFirst(catalog, heldItemIds)
   const recipes = removeDuplicates(sortedIds.flatMap(itemId => getConsumingRecipes(catalog, itemId)))
-  const matches = recipes.flatMap(recipe => {
+  const matches = recipes.map(recipe => {
     const heldOptionIds = selectHeldOptionIds(recipe.inputs, sortedIds)
     const missingIngredients = recipe.inputs.filter((_, index) => !heldOptionIds[index])
-    if (missingIngredients.length === 0) return [createMatch(catalog, recipe, heldOptionIds)]
-    const missingItemId = findSharedOptionId(missingIngredients)
-    return missingItemId ? [createMatch(catalog, recipe, heldOptionIds, missingItemId)] : []
+    return createMatch(catalog, recipe, heldOptionIds, findSharedOptionId(missingIngredients))
   })
   const sortedMatches = sortByKeys(matches, match => [-match.margin])
+  const matchesByMissingCount = groupByKeys(sortedMatches, match => [listMissingItemIds(match).length])
   return {
-    completeMatches: sortedMatches.filter(match => match.missingInputs.length === 0),
-    partialMatches: sortedMatches.filter(match => match.missingInputs.length > 0),
+    completeMatches: matchesByMissingCount.get(0) ?? [],
+    partialMatches: matchesByMissingCount.get(1) ?? [],
+    distantMatches: matchesByMissingCount.get(2) ?? [],
   }
 }

@@ -1,0 +1,83 @@
+import { observer } from 'mobx-react-lite'
+import { View } from 'react-native'
+
+import { useLayout } from '../../context/LayoutContext'
+import { useItemName } from '../../hooks/useItemName'
+import { createStylesHook } from '../../style/createStylesHook'
+import { RADII, SPACING } from '../../style/tokens'
+import { Button } from '../core/Button'
+import { Chip, ChipRow } from '../core/Chip'
+import { Icon } from '../core/Icon'
+import { SectionHeader } from '../core/SectionHeader'
+import { Touchable } from '../core/Touchable'
+import { ItemName } from '../item/ItemName'
+import { ItemTile, TILE_SIZES } from '../item/ItemTile'
+
+const HeldItem = observer(function HeldItem({ itemId, onRemove }) {
+  const styles = useStyles()
+  const { isLargeText } = useLayout()
+  const { name } = useItemName(itemId)
+
+  return (
+    <Touchable aria-label={`Remove ${name}`} onPress={() => onRemove(itemId)} style={styles.heldItem}>
+      {!isLargeText && <ItemTile itemId={itemId} size={TILE_SIZES.small} />}
+      <ItemName itemId={itemId} variant='labelBold' style={styles.name} />
+      <Icon name='close' size={16} />
+    </Touchable>
+  )
+})
+
+const SuggestedItem = observer(function SuggestedItem({ itemId, onAdd }) {
+  const { name, langCode } = useItemName(itemId)
+  return <Chip isOutlined icon='plus' label={name} langCode={langCode} onPress={() => onAdd(itemId)} />
+})
+
+/** The items in `combine`, each removed by a press, and suggestions for the next one. */
+export const HeldItems = observer(function HeldItems({ combine }) {
+  const styles = useStyles()
+  const { heldItemIds, suggestedItemIds, toggleItem } = combine
+
+  return (
+    <View style={styles.container}>
+      {heldItemIds.length > 0 && (
+        <>
+          <SectionHeader title='You hold'>
+            <Button
+              variant='plain'
+              label='Clear all'
+              onPress={() => combine.setHeldItemIds([])}
+              style={styles.clearButton}
+            />
+          </SectionHeader>
+          <View style={styles.heldItems}>
+            {heldItemIds.map(itemId => (
+              <HeldItem key={itemId} itemId={itemId} onRemove={toggleItem} />
+            ))}
+          </View>
+        </>
+      )}
+      {/* The key returns the row to its start when the suggestions change. */}
+      <ChipRow key={heldItemIds.length}>
+        {suggestedItemIds.map(itemId => (
+          <SuggestedItem key={itemId} itemId={itemId} onAdd={toggleItem} />
+        ))}
+      </ChipRow>
+    </View>
+  )
+})
+
+const useStyles = createStylesHook(colors => ({
+  container: { gap: SPACING.gap },
+  clearButton: { marginVertical: -SPACING.tight, marginHorizontal: -SPACING.screen },
+  heldItems: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.tight },
+  heldItem: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    maxWidth: '100%',
+    padding: 8,
+    borderRadius: RADII.control,
+    backgroundColor: colors.surface,
+  },
+  name: { flexShrink: 1 },
+}))

@@ -1,0 +1,73 @@
+import { observer } from 'mobx-react-lite'
+import { useCallback, useLayoutEffect, useMemo, useRef } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { useStores } from '../../context/StoreContext'
+import { searchIngredients } from '../../domain/combine/suggestItems'
+import { createItemRow, formatResultCounts } from '../../domain/rows/rows'
+import { useAnnouncement } from '../../hooks/useAnnouncement'
+import { SPACING } from '../../style/tokens'
+import { EmptyState } from '../core/EmptyState'
+import { SectionHeader } from '../core/SectionHeader'
+import { ItemRow } from '../item/ItemRow'
+import { RowList } from '../list/RowList'
+
+/** Long enough that the screen reader does not interrupt typing. */
+const ANNOUNCEMENT_DELAY_MS = 800
+const NO_MATCH_TITLE = 'No ingredients match'
+
+const IngredientOption = observer(function IngredientOption({ combine, itemId }) {
+  const isHeld = combine.isHeld(itemId)
+
+  return (
+    <View style={styles.row}>
+      <ItemRow
+        itemId={itemId}
+        role='checkbox'
+        aria-checked={isHeld}
+        trailingIcon={isHeld ? 'check-circle' : 'plus'}
+        onPress={() => combine.toggleItem(itemId)}
+      />
+    </View>
+  )
+})
+
+/** The ingredients that match the query of `combine`. A press adds one to the held items, or removes it. */
+export const IngredientPicker = observer(function IngredientPicker({ combine }) {
+  const { searchIndex } = useStores().search
+  const { query } = combine
+  const listRef = useRef(null)
+  const { items, isApproximate } = useMemo(() => searchIngredients(searchIndex, query), [searchIndex, query])
+  const rows = useMemo(() => items.map(createItemRow), [items])
+  const renderRow = useCallback(
+    ({ item: row }) => <IngredientOption combine={combine} itemId={row.itemId} />,
+    [combine],
+  )
+
+  useAnnouncement(formatResultCounts(rows) || NO_MATCH_TITLE, ANNOUNCEMENT_DELAY_MS)
+  useLayoutEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false })
+  }, [query])
+
+  const emptyState = (
+    <EmptyState
+      title={NO_MATCH_TITLE}
+      message='Check the spelling. Only items that go into a recipe are listed.'
+      action={{ label: 'Back to your items', icon: 'arrow-left', onPress: () => combine.setQuery('') }}
+    />
+  )
+
+  return (
+    <RowList
+      listRef={listRef}
+      rows={rows}
+      renderItem={renderRow}
+      ListHeaderComponent={isApproximate ? <SectionHeader title='Closest matches' /> : null}
+      ListEmptyComponent={emptyState}
+    />
+  )
+})
+
+const styles = StyleSheet.create({
+  row: { paddingTop: SPACING.gap },
+})

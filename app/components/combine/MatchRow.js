@@ -1,0 +1,50 @@
+import { observer } from 'mobx-react-lite'
+import { View } from 'react-native'
+
+import { useStores } from '../../context/StoreContext'
+import { formatMargin, formatMissingInputs } from '../../domain/combine/combineRows'
+import { createStylesHook } from '../../style/createStylesHook'
+import { SPACING } from '../../style/tokens'
+import { Text } from '../core/Text'
+import { AnnotatedRecipeRow } from './AnnotatedRecipeRow'
+
+/** A recipe with the items that it lacks and its margin per batch. `margin` may be null. */
+export const MatchRow = observer(function MatchRow({ recipe, missingInputs, margin }) {
+  const styles = useStyles()
+  const { catalog, settings } = useStores()
+  const missingText = formatMissingInputs(catalog, missingInputs, settings.nameLang)
+  const marginText = margin === null ? null : formatMargin(margin)
+
+  return (
+    <AnnotatedRecipeRow recipe={recipe} annotations={[missingText, marginText]}>
+      {(missingText || marginText) && (
+        <View style={styles.footer}>
+          {missingText && (
+            <Text variant='labelBold' color='primary' langCode={settings.nameLang} style={styles.phrase}>
+              {missingText}
+            </Text>
+          )}
+          {marginText && (
+            <Text variant='label' color={margin > 0 ? 'success' : 'textSecondary'} style={styles.phrase}>
+              {marginText}
+            </Text>
+          )}
+        </View>
+      )}
+    </AnnotatedRecipeRow>
+  )
+})
+
+const useStyles = createStylesHook(colors => ({
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.gap,
+    marginTop: 2,
+    paddingTop: SPACING.tight,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
+  phrase: { maxWidth: '100%' },
+}))

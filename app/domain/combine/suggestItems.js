@@ -1,0 +1,29 @@
+import { getConsumingRecipes } from '../catalog/catalog'
+import { groupByKeys, sortByKeys } from '../collections'
+import { matchItems } from '../search/searchItems'
+import { listMissingItemIds } from './matchRecipes'
+
+const SUGGESTION_COUNT = 8
+
+/** True if some recipe takes `itemId`. */
+export function isIngredient(catalog, itemId) {
+  return getConsumingRecipes(catalog, itemId).length > 0
+}
+
+/** Returns the ids of the common items that the most recipes take. */
+export function suggestFirstItemIds(catalog) {
+  const commonIds = catalog.items.filter(item => item.availability === 'common').map(item => item.id)
+  return sortByKeys(commonIds, itemId => [-getConsumingRecipes(catalog, itemId).length]).slice(0, SUGGESTION_COUNT)
+}
+
+/** Returns the ids of the items that the most `partialMatches` lack or, without any, the most `distantMatches`. */
+export function suggestNextItemIds({ partialMatches, distantMatches }) {
+  const matchesByItemId = groupByKeys(partialMatches.length > 0 ? partialMatches : distantMatches, listMissingItemIds)
+  const itemIds = [...matchesByItemId.keys()]
+  return sortByKeys(itemIds, itemId => [-matchesByItemId.get(itemId).length]).slice(0, SUGGESTION_COUNT)
+}
+
+/** Returns the result of `matchItems` among the items that some recipe takes. */
+export function searchIngredients(searchIndex, query) {
+  return matchItems(searchIndex, query, item => isIngredient(searchIndex.catalog, item.id))
+}
