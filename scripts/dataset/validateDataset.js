@@ -1,6 +1,7 @@
 const { validateCategories } = require('./validateCategories')
 const { validateDefaultRecipes } = require('./validateDefaultRecipes')
 const { validateGroups } = require('./validateGroups')
+const { validateGuide } = require('./validateGuide')
 const { validateItems } = require('./validateItems')
 const { validateManifest } = require('./validateManifest')
 const { validateRecipes } = require('./validateRecipes')
@@ -12,6 +13,7 @@ const VALIDATORS = [
   validateCategories,
   validateGroups,
   validateDefaultRecipes,
+  validateGuide,
 ]
 
 /** Returns every error message for `dataset`. The list is empty if the dataset is valid. */

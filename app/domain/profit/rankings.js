@@ -97,25 +97,23 @@ export function rankRareFinds(catalog) {
   return selectBestEntries(entries, entry => entry.rareItemId)
 }
 
-/**
- * Ranks the recipes for nanites by units given up per nanite, cheapest first. `rareItemId` is the entry's rare input,
- * or null.
- */
+/** Ranks the recipes for nanites by units given up per nanite, cheapest first. Each entry has `needsRareItem`. */
 export function rankNaniteRoutes(catalog) {
   const entries = getProducingRecipes(catalog, NANITE_ITEM_ID).map(recipe => {
     const entry = priceRecipe(catalog, recipe)
-    const rareItemId = entry.optionIds[findRareInputIndex(catalog, entry)] ?? null
-    return { ...entry, rareItemId, score: getInputValue(catalog, recipe) / recipe.output.qty }
+    const needsRareItem = findRareInputIndex(catalog, entry) !== -1
+    return { ...entry, needsRareItem, score: getInputValue(catalog, recipe) / recipe.output.qty }
   })
   return sortByKeys(entries, entry => [entry.score])
 }
 
-/** Ranks the dishes whose default recipes need no rare find, by the value of one dish. */
+/** Ranks the default recipes of dishes by the value of one dish. Each entry has `needsRareItem`, at any depth. */
 export function rankDishesByValue(catalog) {
   const entries = catalog.items.flatMap(item => {
     const recipe = getDefaultRecipe(catalog, item.id)
-    if (recipe?.station !== 'cooking' || !isMadeFromCommonItems(catalog, item.id)) return []
-    return [{ ...priceRecipe(catalog, recipe), score: item.baseValue }]
+    if (recipe?.station !== 'cooking') return []
+    const needsRareItem = !isMadeFromCommonItems(catalog, item.id)
+    return [{ ...priceRecipe(catalog, recipe), needsRareItem, score: item.baseValue }]
   })
   return selectBestEntries(entries)
 }

@@ -1,4 +1,3 @@
-import { STATIONS } from '../catalog/stations'
 import { sortByKeys } from '../collections'
 import { rankByProfit } from './rankings'
 
@@ -11,22 +10,29 @@ function getMarginPerItem({ recipe, optionIds, margin }, itemId) {
 }
 
 /**
+ * Returns the refiner or the crafting ranking for `itemId`, whichever adds the most value per item. Cooking is the
+ * fallback: a dish takes one of each input, so its margin per item would hide the bulk uses of a crop or a mineral.
+ */
+function selectRankingForItem(catalog, itemId) {
+  const rankings = ['refiner', 'crafting']
+    .map(station => rankByProfit(catalog, { station, itemId }))
+    .filter(ranking => ranking.length > 0)
+  const [bestRanking] = sortByKeys(rankings, ([bestEntry]) => [-getMarginPerItem(bestEntry, itemId)])
+  return bestRanking ?? rankByProfit(catalog, { station: 'cooking', itemId })
+}
+
+/**
  * Returns up to 5 entries `{ recipe, optionIds, margin, marginPerHour }` from the top of one station's Guide ranking,
  * or none if no recipe makes a profit. Refiner entries rank by `marginPerHour`. Crafting and cooking have no time, so
  * their `marginPerHour` is null and they rank by `margin`, which is per batch.
  *
  * Every filter is optional. `itemId` is an input or the output; `refinerSize` is the largest refiner available. Without
- * `station`, the ranking is the refiner's, except that `itemId` alone selects the station whose best recipe adds the
- * most value per item.
+ * `station`, the ranking is the refiner's, except that `itemId` alone selects the station that suits the item.
  */
 export function listTopProfits(catalog, { itemId, station, refinerSize } = {}) {
-  if (station || refinerSize || !itemId) {
-    return rankByProfit(catalog, { station: station ?? 'refiner', refinerSize, itemId }).slice(0, TOP_ENTRY_COUNT)
-  }
-  const rankings = STATIONS.map(candidate => rankByProfit(catalog, { station: candidate, itemId }))
-  const [bestRanking = []] = sortByKeys(
-    rankings.filter(ranking => ranking.length > 0),
-    ([bestEntry]) => [-getMarginPerItem(bestEntry, itemId)],
-  )
-  return bestRanking.slice(0, TOP_ENTRY_COUNT)
+  const ranking =
+    itemId && !station && !refinerSize
+      ? selectRankingForItem(catalog, itemId)
+      : rankByProfit(catalog, { station: station ?? 'refiner', refinerSize, itemId })
+  return ranking.slice(0, TOP_ENTRY_COUNT)
 }

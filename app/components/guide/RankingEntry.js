@@ -1,0 +1,27 @@
+import { StyleSheet, View } from 'react-native'
+
+import { SPACING } from '../../style/tokens'
+import { AnnotatedRecipeRow } from '../combine/AnnotatedRecipeRow'
+import { ProgressBar } from '../core/ProgressBar'
+import { Text } from '../core/Text'
+
+/** Keeps the bar of a tiny score visible. */
+const MIN_FRACTION = 0.02
+
+/** A recipe with its score as a bar and as text. `batchText` may be null. */
+export function RankingEntry({ recipe, fraction, scoreText, scoreLabel, batchText }) {
+  return (
+    <AnnotatedRecipeRow recipe={recipe} note={batchText} annotations={[`${scoreText} ${scoreLabel}`]}>
+      <View style={styles.score}>
+        <ProgressBar fraction={Math.max(fraction, MIN_FRACTION)} />
+        <Text variant='label' color='textSecondary'>
+          <Text variant='labelBold'>{scoreText}</Text> {scoreLabel}
+        </Text>
+      </View>
+    </AnnotatedRecipeRow>
+  )
+}
+
+const styles = StyleSheet.create({
+  score: { gap: SPACING.tight, paddingTop: 3 },
+})

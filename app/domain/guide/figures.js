@@ -1,0 +1,44 @@
+import { getDefaultOptionId } from '../catalog/ingredients'
+import { getInputValue, getMargin, getStackValue } from '../catalog/values'
+import { buildPlan } from '../plan/buildPlan'
+import { getBatchesPerHour } from '../profit/rankings'
+import { formatList, formatNumber, formatUnits } from '../text/format'
+import { formatItemLink } from '../text/itemLinks'
+
+// In guide text, `{{name:id}}` stands for a figure of the item or recipe `id`.
+const FIGURE_PATTERN = /\{\{(\w+):([a-z0-9-]+)\}\}/g
+
+function formatStack({ itemId, qty }) {
+  return `${formatNumber(qty)} ${formatItemLink(itemId)}`
+}
+
+function formatInputs(recipe, batchCount) {
+  const stacks = recipe.inputs.map(input => ({
+    itemId: getDefaultOptionId(input),
+    qty: Math.round(input.qty * batchCount),
+  }))
+  return formatList(stacks.map(formatStack))
+}
+
+export const ITEM_FIGURES = {
+  value: (catalog, itemId) => formatUnits(getStackValue(catalog, { itemId, qty: 1 })),
+  materials: (catalog, itemId) =>
+    formatList(buildPlan(catalog, { targets: [{ itemId, qty: 1 }] }).materials.map(formatStack)),
+}
+
+export const RECIPE_FIGURES = {
+  inputs: (catalog, recipe) => formatInputs(recipe, 1),
+  output: (catalog, recipe) => formatStack(recipe.output),
+  inputValue: (catalog, recipe) => formatUnits(getInputValue(catalog, recipe)),
+  outputValue: (catalog, recipe) => formatUnits(getStackValue(catalog, recipe.output)),
+  margin: (catalog, recipe) => formatUnits(getMargin(catalog, recipe)),
+  inputsPerHour: (catalog, recipe) => formatInputs(recipe, getBatchesPerHour(recipe)),
+  outputPerHour: (catalog, recipe) => formatNumber(Math.round(recipe.output.qty * getBatchesPerHour(recipe))),
+}
+
+/** Replaces each figure in `guideText` with its value in `catalog`. The result is linked text. */
+export function resolveFigures(catalog, guideText) {
+  return guideText.replace(FIGURE_PATTERN, (_, name, id) =>
+    name in ITEM_FIGURES ? ITEM_FIGURES[name](catalog, id) : RECIPE_FIGURES[name](catalog, catalog.recipesById.get(id)),
+  )
+}
