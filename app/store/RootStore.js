@@ -27,6 +27,7 @@ export class RootStore {
 
     this.dataset = dataset
     this.catalog = catalog
+    this.records = records
     this.systemIntegration = services.systemIntegration
     this.toast = toast
     this.settings = settings

@@ -1,4 +1,4 @@
-import { summarizeRecipe } from '../catalog/recipeSummary'
+import { formatRecipeSentence, summarizeRecipe } from '../catalog/recipeSummary'
 import { getForegroundColor } from '../contrast'
 import { createRecipeUrl } from '../links/deepLinks'
 
@@ -6,7 +6,8 @@ import { createRecipeUrl } from '../links/deepLinks'
 export const MAX_WIDGET_PIN_COUNT = 4
 
 function createWidgetPin(catalog, recipe, nameLang) {
-  const { outputName, outputQuantity, inputs } = summarizeRecipe(catalog, recipe, nameLang)
+  const summary = summarizeRecipe(catalog, recipe, nameLang)
+  const { outputName, outputQuantity, inputs } = summary
   const { color, iconKey, symbol = null } = catalog.itemsById.get(recipe.output.itemId)
   return {
     recipeId: recipe.id,
@@ -14,6 +15,7 @@ function createWidgetPin(catalog, recipe, nameLang) {
     outputName,
     outputQuantity,
     inputs: inputs.map(input => `${input.quantity} ${input.label}`),
+    accessibilityLabel: formatRecipeSentence(summary),
     tile: { color, foregroundColor: getForegroundColor(color), iconKey, symbol },
   }
 }
