@@ -1,5 +1,8 @@
 import { MAX_QUANTITY } from '../quantity'
+import { createCombineAnswer } from './combineAnswer'
+import { createConversionAnswer } from './conversionAnswer'
 import { createMakeAnswer } from './makeAnswer'
+import { createProfitAnswer } from './profitAnswer'
 import { createUsesAnswer } from './usesAnswer'
 import { createValueAnswer } from './valueAnswer'
 
@@ -15,7 +18,9 @@ const MAX_CONTEXT_RECIPE_COUNT = 10
 const ANSWER_CREATORS = {
   make: createMakeAnswer,
   use: createUsesAnswer,
+  combine: createCombineAnswer,
   value: createValueAnswer,
+  profit: createProfitAnswer,
   unknown: () => ({ text: UNKNOWN_ITEM_TEXT, citations: [] }),
 }
 
@@ -28,7 +33,8 @@ const ANSWER_CREATORS = {
  * - `planTarget`: `{ itemId, qty, recipeId }` for "Add to plan", or null.
  */
 export function createCookbookAnswer(catalog, parsedQuestion) {
-  const createAnswer = ANSWER_CREATORS[parsedQuestion.intent]
+  const { intent, itemIds } = parsedQuestion
+  const createAnswer = intent === 'make' && itemIds.length > 1 ? createConversionAnswer : ANSWER_CREATORS[intent]
   const { text, citations, planTarget, isFromRecipes = true } = createAnswer(catalog, parsedQuestion)
   return {
     text,

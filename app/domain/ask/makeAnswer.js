@@ -1,11 +1,14 @@
 import { getProducingRecipes } from '../catalog/catalog'
 import { requiresOwnOutput } from '../catalog/ingredients'
 import { getStackValue } from '../catalog/values'
-import { formatCount, formatUnits } from '../text/format'
+import { buildPlan } from '../plan/buildPlan'
+import { formatCount, formatList, formatUnits } from '../text/format'
 import { formatItemLink } from '../text/itemLinks'
 import { countBatchesForOutput, createCitation, formatBatchSummary } from './batches'
 import { narrowToEquipment } from './equipment'
-import { formatDefinition, formatInstruction, joinSentences, lowerFirstLetter } from './phrases'
+import { formatDefinition, formatInstruction, formatStack, joinSentences, lowerFirstLetter } from './phrases'
+
+const MAX_LISTED_MATERIAL_COUNT = 5
 
 function createGatherAnswer(catalog, item, quantity) {
   const recipes = getProducingRecipes(catalog, item.id)
@@ -16,6 +19,13 @@ function createGatherAnswer(catalog, item, quantity) {
     citations: recipes.map(cited => createCitation(cited, countBatchesForOutput(cited, quantity))),
     isFromRecipes: false,
   }
+}
+
+/** Returns a sentence with the materials of a plan that has several steps, or null if there are too many to list. */
+function formatMaterials(catalog, planTarget) {
+  const { materials, steps } = buildPlan(catalog, { targets: [planTarget] })
+  if (steps.length < 2 || materials.length > MAX_LISTED_MATERIAL_COUNT) return null
+  return `From scratch, that takes ${formatList(materials.map(({ itemId, qty }) => formatStack(itemId, qty)))}.`
 }
 
 function formatClosingSentence(catalog, recipes, output) {
@@ -37,12 +47,16 @@ export function createMakeAnswer(catalog, parsedQuestion) {
   const batchCount = countBatchesForOutput(recipe, quantity)
   const output = { itemId: item.id, qty: recipe.output.qty * batchCount }
   const instruction = formatInstruction(catalog, recipe, batchCount)
-  const detail = formatBatchSummary(recipe, batchCount, quantity) ?? formatClosingSentence(catalog, allRecipes, output)
+  const planTarget = { itemId: item.id, qty: quantity ?? output.qty, recipeId: recipe.id }
+  const detail =
+    formatBatchSummary(recipe, batchCount, quantity) ??
+    (quantity && formatMaterials(catalog, planTarget)) ??
+    formatClosingSentence(catalog, allRecipes, output)
   return {
     text: unsuitableMachine
       ? joinSentences(`You can’t make ${formatItemLink(item.id)} in ${unsuitableMachine}.`, instruction)
       : joinSentences(instruction, detail),
     citations: recipes.map(cited => createCitation(cited, countBatchesForOutput(cited, quantity))),
-    planTarget: { itemId: item.id, qty: quantity ?? output.qty, recipeId: recipe.id },
+    planTarget,
   }
 }

@@ -1,4 +1,4 @@
-import { getOptionIds, selectOptionId } from '../catalog/ingredients'
+import { selectOptionId } from '../catalog/ingredients'
 import { REFINER_LABELS } from '../catalog/stations'
 import { groupByKeys } from '../collections'
 import { formatCount, formatList, formatNumber } from '../text/format'
@@ -31,35 +31,31 @@ export function lowerFirstLetter(sentence) {
 
 /** The item's name, then its description. */
 export function formatDefinition(item) {
-  return `${formatItemLink(item.id)}: ${lowerFirstLetter(item.description.en)}`
+  return `${formatItemLink(item.id)} – ${lowerFirstLetter(item.description.en)}`
 }
 
-function formatIngredient(catalog, ingredient, batchCount, preferredItemIds) {
-  const qty = ingredient.qty * batchCount
+/** Names `ingredient`, to follow a quantity. */
+function formatIngredient(catalog, ingredient, preferredItemIds) {
   const itemId = selectOptionId(ingredient, preferredItemIds)
-  if (ingredient.kind === 'item' || preferredItemIds.includes(itemId)) return formatStack(itemId, qty)
-  if (ingredient.categoryId) {
-    return `${formatNumber(qty)} of ${catalog.categoriesById.get(ingredient.categoryId).names.en.toLowerCase()}`
-  }
+  if (ingredient.kind === 'item' || preferredItemIds.includes(itemId)) return formatItemLink(itemId)
+  if (ingredient.categoryId) return `of ${catalog.categoriesById.get(ingredient.categoryId).names.en.toLowerCase()}`
   const substitute = ingredient.options.length === 2 ? formatItemLink(ingredient.options[1]) : 'a substitute'
-  return `${formatStack(itemId, qty)} (or ${substitute})`
+  return `${formatItemLink(itemId)} (or ${substitute})`
 }
 
 function formatInputs(catalog, recipe, batchCount, preferredItemIds) {
-  // Each preferred item fills one any-of before any of them fills a second.
+  // Each preferred item fills one input before any of them fills a second.
   let unusedItemIds = preferredItemIds.filter(itemId => !recipe.inputs.some(input => input.itemId === itemId))
-  const phrases = recipe.inputs.map(ingredient => {
+  const slots = recipe.inputs.map(ingredient => {
     const candidateIds = [...unusedItemIds, ...preferredItemIds]
-    const usedItemId = candidateIds.find(itemId => getOptionIds(ingredient).includes(itemId))
-    unusedItemIds = unusedItemIds.filter(itemId => itemId !== usedItemId)
-    return formatIngredient(catalog, ingredient, batchCount, candidateIds)
+    unusedItemIds = unusedItemIds.filter(itemId => itemId !== selectOptionId(ingredient, candidateIds))
+    return { label: formatIngredient(catalog, ingredient, candidateIds), qty: ingredient.qty * batchCount }
   })
-  // A repeated ingredient needs separate slots: one larger stack makes something else.
-  return formatList(
-    [...groupByKeys(phrases.keys(), index => [phrases[index]])].map(([phrase, slotIndexes]) =>
-      slotIndexes.length === 1 ? phrase : `${slotIndexes.length} separate stacks of ${phrase}`,
-    ),
-  )
+  const phrases = [...groupByKeys(slots, slot => [slot.label])].map(([label, matchingSlots]) => {
+    const stack = `${formatNumber(matchingSlots.reduce((total, slot) => total + slot.qty, 0))} ${label}`
+    return matchingSlots.length === 1 ? stack : `${stack} (split between ${matchingSlots.length} slots)`
+  })
+  return formatList(phrases)
 }
 
 /** One imperative sentence for `batchCount` batches of `recipe`. An any-of names one of `preferredItemIds` if it can. */

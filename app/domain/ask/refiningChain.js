@@ -1,4 +1,5 @@
 import { getConsumingRecipes } from '../catalog/catalog'
+import { countBatchesForOutput } from './batches'
 
 const MAX_CHAIN_LENGTH = 4
 
@@ -18,4 +19,19 @@ export function findRefiningChain(catalog, sourceId, targetId) {
     itemId = recipe.output.itemId
   }
   return chain
+}
+
+/** Returns each step's batch count, for `targetQuantity` of the last output, or else from `sourceQuantity`. */
+export function scaleChain(chain, targetQuantity, sourceQuantity) {
+  const reachableQuantity = chain.reduce(
+    (quantity, { inputs, output }) => Math.floor(quantity / inputs[0].qty) * output.qty,
+    sourceQuantity ?? 0,
+  )
+  const batchCounts = []
+  let requiredQuantity = targetQuantity ?? reachableQuantity
+  for (const recipe of [...chain].reverse()) {
+    batchCounts.unshift(countBatchesForOutput(recipe, requiredQuantity))
+    requiredQuantity = recipe.inputs[0].qty * batchCounts[0]
+  }
+  return batchCounts
 }

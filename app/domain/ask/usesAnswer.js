@@ -1,23 +1,24 @@
 import { getConsumingRecipes } from '../catalog/catalog'
-import { groupByKeys, removeDuplicates } from '../collections'
+import { requiresOwnOutput } from '../catalog/ingredients'
+import { groupByKeys, sortByKeys } from '../collections'
 import { formatItemLink } from '../text/itemLinks'
 import { countBatchesForInput, createCitation, formatShortfall } from './batches'
 import { narrowToEquipment } from './equipment'
 import { formatDefinition, formatInstruction, formatItemList, joinSentences } from './phrases'
 import { findRefiningChain } from './refiningChain'
 
+const MISSION_GROUP_ID = 'mission-items'
 const NANITE_ITEM_ID = 'nanite-cluster'
 /** An item with more products than this gets a list of them before any one recipe. */
 const MAX_PRODUCT_COUNT_FOR_INSTRUCTION = 4
 
-/** Returns the best recipe for each product. One that takes `itemId` alone is first, and one that returns it is last. */
-function selectRecipePerProduct(recipes, itemId) {
-  const orderedRecipes = removeDuplicates([
-    ...recipes.filter(recipe => recipe.station !== 'crafting' && recipe.inputs.length === 1),
-    ...recipes.filter(recipe => recipe.output.itemId !== itemId),
-    ...recipes,
+/** Returns the best recipe for each product. Those that process one item alone are first, and mission items are last. */
+function selectRecipePerProduct(catalog, recipes) {
+  const sortedRecipes = sortByKeys(recipes, recipe => [
+    catalog.itemsById.get(recipe.output.itemId).group === MISSION_GROUP_ID,
+    recipe.station === 'crafting' || recipe.inputs.length > 1 || requiresOwnOutput(recipe),
   ])
-  return [...groupByKeys(orderedRecipes, recipe => [recipe.output.itemId]).values()].map(([recipe]) => recipe)
+  return [...groupByKeys(sortedRecipes, recipe => [recipe.output.itemId]).values()].map(([recipe]) => recipe)
 }
 
 function listProductIds(recipes, itemId) {
@@ -30,13 +31,13 @@ function formatOtherUses(catalog, itemId, [firstRecipe, ...otherRecipes]) {
     return `Keep refining to get ${listProductIds(laterSteps).map(formatItemLink).join(', then ')}.`
   }
   const productIds = listProductIds(otherRecipes, itemId)
-  return productIds.length > 0 && `${formatItemLink(itemId)} also goes into ${formatItemList(productIds)}.`
+  return productIds.length > 0 && `You can also use ${formatItemLink(itemId)} for ${formatItemList(productIds)}.`
 }
 
 function formatUses(catalog, itemId, quantity, recipes) {
   const [recipe] = recipes
   if (!quantity && recipe.inputs.length > 1 && recipes.length > MAX_PRODUCT_COUNT_FOR_INSTRUCTION) {
-    return `${formatItemLink(itemId)} goes into ${formatItemList(listProductIds(recipes, itemId))}.`
+    return `Use ${formatItemLink(itemId)} to make ${formatItemList(listProductIds(recipes, itemId))}.`
   }
   const batchCount = countBatchesForInput(recipe, itemId, quantity)
   return joinSentences(
@@ -56,10 +57,10 @@ export function createUsesAnswer(catalog, parsedQuestion) {
   }
 
   const { recipes: matchingRecipes, unsuitableMachine } = narrowToEquipment(allRecipes, parsedQuestion)
-  const recipes = selectRecipePerProduct(matchingRecipes, itemId)
+  const recipes = selectRecipePerProduct(catalog, matchingRecipes)
   return {
     text: joinSentences(
-      unsuitableMachine && `${formatItemLink(itemId)} makes nothing in ${unsuitableMachine}.`,
+      unsuitableMachine && `No recipe takes ${formatItemLink(itemId)} in ${unsuitableMachine}.`,
       formatUses(catalog, itemId, quantity, recipes),
     ),
     citations: recipes.map(recipe => createCitation(recipe, countBatchesForInput(recipe, itemId, quantity))),

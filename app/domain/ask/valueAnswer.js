@@ -5,9 +5,9 @@ import { formatStack, joinSentences } from './phrases'
 
 function formatValue(catalog, { id: itemId, baseValue }, qty) {
   if (baseValue === null) return `${formatItemLink(itemId)} is a currency of its own, so it has no value in units.`
-  if (qty === 1) return `${formatItemLink(itemId)} is worth ${formatUnits(baseValue)}.`
+  if (qty === 1) return `The value of ${formatItemLink(itemId)} is ${formatUnits(baseValue)}.`
   const totalValue = getStackValue(catalog, { itemId, qty })
-  return `At ${formatNumber(baseValue)} each, ${formatStack(itemId, qty)} comes to ${formatUnits(totalValue)}.`
+  return `The value of ${formatStack(itemId, qty)} is ${formatUnits(totalValue)}, at ${formatNumber(baseValue)} each.`
 }
 
 /** Answers "how much is X worth", for each item in the question. */
@@ -17,7 +17,7 @@ export function createValueAnswer(catalog, { itemIds, quantity, ingredientQuanti
   return {
     text: joinSentences(
       ...items.map((item, index) => formatValue(catalog, item, quantities[index] ?? 1)),
-      items.some(item => item.baseValue !== null) && 'Prices vary from one star system to the next.',
+      items.some(item => item.baseValue !== null) && 'Prices vary by star system.',
     ),
     citations: [],
   }
