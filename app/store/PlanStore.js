@@ -77,7 +77,7 @@ export class PlanStore {
   }
 
   get checkedCount() {
-    return Object.keys(this.state.checkedQuantities).length
+    return this.result.materials.filter(material => planState.isChecked(this.state, material)).length
   }
 
   get hasChoices() {
@@ -88,8 +88,9 @@ export class PlanStore {
     return planState.findTarget(this.state, itemId)
   }
 
-  isChecked(itemId) {
-    return computed(() => itemId in this.state.checkedQuantities).get()
+  /** The computed value notifies only the row whose material changed. */
+  isChecked(material) {
+    return computed(() => planState.isChecked(this.state, material)).get()
   }
 
   async load() {
@@ -97,7 +98,7 @@ export class PlanStore {
   }
 
   applyRecord(record) {
-    this.#setState(planState.filterItems(record, itemId => this.#catalog.itemsById.has(itemId)))
+    this.state = planState.filterItems(record, itemId => this.#catalog.itemsById.has(itemId))
   }
 
   selectView(view) {
@@ -116,11 +117,9 @@ export class PlanStore {
     this.#saveState(planState.setTargetQty(this.state, itemId, qty))
   }
 
-  /** Also removes the choices and held amounts that no other target uses, so they cannot affect a later plan. */
   removeTarget(itemId) {
     const state = planState.removeTarget(this.state, itemId)
-    const { productions } = buildPlan(this.#catalog, state).graph
-    this.#saveState(planState.filterItems(state, otherId => productions.has(otherId)))
+    this.#saveState(planState.removeUnused(state, buildPlan(this.#catalog, state)))
   }
 
   setChoice(itemId, choice) {
@@ -153,14 +152,8 @@ export class PlanStore {
     return buildGatherRows(this.result)
   }
 
-  #setState(state) {
-    // `result` is derived from `this.state`, so the new materials are known only after the first assignment.
-    this.state = state
-    this.state = planState.reconcileChecked(state, this.result.materials)
-  }
-
   #saveState(state) {
-    this.#setState(state)
+    this.state = state
     this.#records.save(PLAN_RECORD, this.state)
   }
 }

@@ -11,11 +11,10 @@ import { useOpenPage } from '../../hooks/useOpenPage'
 import { createStylesHook } from '../../style/createStylesHook'
 import { SPACING } from '../../style/tokens'
 import { Card } from '../core/Card'
-import { Text } from '../core/Text'
 import { Touchable } from '../core/Touchable'
-import { ItemName } from '../item/ItemName'
 import { ItemTile, TILE_SIZES } from '../item/ItemTile'
 import { useLinkStyles } from '../item/LinkedText'
+import { StackLabel } from './StackLabel'
 
 const MAX_LEVEL_INDENT = 22
 const MAX_TOTAL_INDENT = 88
@@ -45,6 +44,8 @@ export const ItemTreeRow = observer(function ItemTreeRow({ entry, caption, trail
   const { name, langCode } = useItemName(itemId)
   const quantity = formatNumber(node.qty)
   const parentText = parentId && `for ${getItemName(catalog, parentId, settings.nameLang)}`
+  // At large text sizes the indent is small and the parent row is often off screen.
+  const visibleCaption = [isLargeText && parentText, caption].filter(Boolean).join(' · ')
 
   return (
     <View style={styles.row}>
@@ -59,17 +60,12 @@ export const ItemTreeRow = observer(function ItemTreeRow({ entry, caption, trail
         style={[styles.link, !isLargeText && styles.inlineLink]}
       >
         <ItemTile itemId={itemId} size={isLargeText ? TILE_SIZES.medium : TILE_SIZES.small} />
-        <View style={[styles.text, !isLargeText && styles.fill]}>
-          <Text color='textSecondary' style={styles.phrase}>
-            {quantity}
-          </Text>
-          <ItemName itemId={itemId} style={[styles.phrase, linkStyles.link]} />
-          {caption && (
-            <Text variant='caption' color='textSecondary' style={styles.caption}>
-              {caption}
-            </Text>
-          )}
-        </View>
+        <StackLabel
+          stack={node}
+          caption={visibleCaption || null}
+          quantityProps={{ color: 'textSecondary' }}
+          nameProps={{ style: linkStyles.link }}
+        />
       </Touchable>
       {trailing}
     </View>
@@ -95,8 +91,4 @@ const useStyles = createStylesHook(colors => ({
   guideLine: { borderRightWidth: 1, borderRightColor: colors.divider },
   link: { flex: 1, paddingVertical: 4 },
   inlineLink: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-  fill: { flex: 1 },
-  text: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.tight },
-  phrase: { maxWidth: '100%' },
-  caption: { width: '100%' },
 }))

@@ -1,9 +1,10 @@
 import { observer } from 'mobx-react-lite'
-import { Fragment } from 'react'
+import { Fragment, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { useStores } from '../../context/StoreContext'
 import { getItemName } from '../../domain/catalog/itemNames'
+import { sortByKeys } from '../../domain/collections'
 import { createChoice, getResolvedRecipe } from '../../domain/plan/production'
 import { formatCount } from '../../domain/text/format'
 import { SPACING } from '../../style/tokens'
@@ -47,6 +48,9 @@ const AnyOfMenu = observer(function AnyOfMenu({ production, optionIdsByInput, on
 /** Selects gathering or one of the `alternatives` of `listAlternatives`. `currentProduction` is null if gathered. */
 export function SourcePicker({ itemId, currentProduction, alternatives, excludedCount, onSelectInput }) {
   const { plan } = useStores()
+  // The recipe in use at mount stays first, so a selection does not reorder the cards.
+  const [firstRecipe] = useState(currentProduction?.recipe)
+  const sortedAlternatives = sortByKeys(alternatives, ({ recipe }) => [recipe !== firstRecipe])
 
   const getRadioProps = production => ({
     role: 'radio',
@@ -70,7 +74,7 @@ export function SourcePicker({ itemId, currentProduction, alternatives, excluded
           </Text>
           {renderRadioIcon(null)}
         </Card>
-        {alternatives.map(({ recipe, production, optionIdsByInput }) => (
+        {sortedAlternatives.map(({ recipe, production, optionIdsByInput }) => (
           <Fragment key={recipe.id}>
             <RecipeCard
               recipe={production === currentProduction ? getResolvedRecipe(production) : recipe}

@@ -9,11 +9,10 @@ import { useItemName } from '../../hooks/useItemName'
 import { useOpenPage } from '../../hooks/useOpenPage'
 import { SPACING } from '../../style/tokens'
 import { Icon } from '../core/Icon'
-import { Text } from '../core/Text'
 import { Touchable } from '../core/Touchable'
-import { ItemName } from '../item/ItemName'
 import { ItemTile, TILE_SIZES } from '../item/ItemTile'
 import { EditItemButton } from './EditItemButton'
+import { StackLabel } from './StackLabel'
 
 /** A quantity of an item. It opens the Item Page unless `touchableProps` has its own `role` and `onPress`. */
 export const StackRow = observer(function StackRow({ stack, caption, leading, isStruck, onEdit, ...touchableProps }) {
@@ -38,17 +37,12 @@ export const StackRow = observer(function StackRow({ stack, caption, leading, is
           {leading}
           <ItemTile itemId={itemId} size={TILE_SIZES.medium} />
         </View>
-        <View style={[styles.text, !isLargeText && styles.fill]}>
-          <Text variant='bodyBold' color={color} style={styles.phrase}>
-            {quantity}
-          </Text>
-          <ItemName itemId={itemId} color={color} style={[styles.phrase, isStruck && styles.struck]} />
-          {caption && (
-            <Text variant='caption' color='textSecondary' style={styles.caption}>
-              {caption}
-            </Text>
-          )}
-        </View>
+        <StackLabel
+          stack={stack}
+          caption={caption}
+          quantityProps={{ variant: 'bodyBold', color }}
+          nameProps={{ color, style: isStruck && styles.struck }}
+        />
       </Touchable>
       <EditItemButton itemId={itemId} onEdit={onEdit} />
     </View>
@@ -58,7 +52,7 @@ export const StackRow = observer(function StackRow({ stack, caption, leading, is
 /** A `StackRow` that is a checkbox. */
 export const MaterialRow = observer(function MaterialRow({ stack, caption, onEdit }) {
   const { plan } = useStores()
-  const isChecked = plan.isChecked(stack.itemId)
+  const isChecked = plan.isChecked(stack)
 
   function toggleChecked() {
     playHaptic()
@@ -89,9 +83,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   content: { flex: 1, paddingVertical: SPACING.tight },
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gap },
-  text: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.tight },
-  fill: { flex: 1 },
-  phrase: { maxWidth: '100%' },
   struck: { textDecorationLine: 'line-through' },
-  caption: { width: '100%' },
 })

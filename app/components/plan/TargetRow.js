@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react-lite'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, useWindowDimensions } from 'react-native'
 
 import { useLayout } from '../../context/LayoutContext'
 import { useStores } from '../../context/StoreContext'
@@ -13,10 +13,23 @@ import { ItemName } from '../item/ItemName'
 import { ItemTile, TILE_SIZES } from '../item/ItemTile'
 import { useUndoableRemoval } from './useUndoableRemoval'
 
-/** A target with its quantity. The controls wrap below a name that does not fit beside them. */
+/** Of the name's font, at font scale 1. */
+const AVERAGE_CHARACTER_WIDTH = 9
+const MIN_LINE_LENGTH = 10
+/** The tile is inside the card's padding, so a wrapped stepper aligns with the name. */
+const NAME_OFFSET = TILE_SIZES.medium + SPACING.gap
+
+/** Returns the width at which the tile and `name` fit without a line break inside a word. */
+function estimateTitleWidth(name, fontScale) {
+  const maxWordLength = Math.max(MIN_LINE_LENGTH, ...name.split(' ').map(word => word.length))
+  return NAME_OFFSET + maxWordLength * AVERAGE_CHARACTER_WIDTH * fontScale
+}
+
+/** A target with its quantity. The stepper wraps below a name that does not fit beside it. */
 export const TargetRow = observer(function TargetRow({ itemId, qty, onEdit }) {
   const { plan } = useStores()
   const { isLargeText } = useLayout()
+  const { fontScale } = useWindowDimensions()
   const removeWithUndo = useUndoableRemoval()
   const { name } = useItemName(itemId)
 
@@ -25,10 +38,10 @@ export const TargetRow = observer(function TargetRow({ itemId, qty, onEdit }) {
       <Touchable
         aria-label={`Change target ${name}`}
         onPress={() => onEdit(itemId)}
-        style={isLargeText ? styles.stackedTitle : styles.title}
+        style={isLargeText ? styles.stackedTitle : [styles.title, { flexBasis: estimateTitleWidth(name, fontScale) }]}
       >
         <ItemTile itemId={itemId} size={TILE_SIZES.medium} />
-        <ItemName itemId={itemId} variant='heading' style={styles.name} />
+        <ItemName itemId={itemId} variant='bodyBold' style={styles.name} />
       </Touchable>
       <Stepper label={`${name} quantity`} value={qty} onChange={newQty => plan.setTargetQty(itemId, newQty)} />
       <IconButton
@@ -50,9 +63,18 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'flex-start',
     rowGap: 2,
+    paddingLeft: SPACING.gap + NAME_OFFSET,
     paddingRight: MIN_TOUCH_SIZE,
   },
-  title: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gap, flexGrow: 1, maxWidth: '100%' },
+  title: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.gap,
+    flexGrow: 1,
+    flexShrink: 1,
+    marginLeft: -NAME_OFFSET,
+    paddingRight: SPACING.tight,
+  },
   stackedTitle: { gap: SPACING.tight, paddingTop: SPACING.tight },
   name: { flexShrink: 1 },
   removeButton: { position: 'absolute', top: SPACING.tight, right: 0 },

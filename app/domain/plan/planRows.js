@@ -5,7 +5,7 @@ import { buildPlanTrees, flattenTree } from './itemTree'
 import { describeSteps, formatStepTotals } from './planText'
 
 /** More targets would push the materials off a phone's screen. */
-export const COLLAPSED_TARGET_COUNT = 3
+const COLLAPSED_TARGET_COUNT = 3
 
 /** Marks the ends of consecutive rows that are drawn as one panel. */
 function createPanelRows(rows) {

@@ -1,7 +1,7 @@
 import { MAX_QUANTITY } from '../quantity'
 import { createChoice, createProduction, selectRecipe } from './production'
 
-/** The input of `buildPlan`, and `checkedQuantities`: the required quantity of each checked material. */
+/** The input of `buildPlan`, and `checkedQuantities`: the quantity at which each material was checked. */
 export const EMPTY_PLAN_STATE = { targets: [], choices: {}, heldQuantities: {}, checkedQuantities: {} }
 
 function filterByItemId(valuesByItemId, isItemKept) {
@@ -65,16 +65,24 @@ export function setHeldQty(state, itemId, qty) {
   return { ...state, heldQuantities: qty > 0 ? { ...heldQuantities, [itemId]: qty } : omitItem(heldQuantities, itemId) }
 }
 
-export function toggleChecked(state, { itemId, qty }) {
-  const quantities = state.checkedQuantities
-  const checkedQuantities = itemId in quantities ? omitItem(quantities, itemId) : { ...quantities, [itemId]: qty }
+/** A material is checked for as long as the plan needs no more of it than when it was checked. */
+export function isChecked(state, material) {
+  return material.qty <= (state.checkedQuantities[material.itemId] ?? 0)
+}
+
+export function toggleChecked(state, material) {
+  const checkedQuantities = omitItem(state.checkedQuantities, material.itemId)
+  if (!isChecked(state, material)) checkedQuantities[material.itemId] = material.qty
   return { ...state, checkedQuantities }
 }
 
-/** Unchecks each item that is not in `materials`, or whose required quantity has increased. */
-export function reconcileChecked(state, materials) {
-  const checkedMaterials = materials.filter(({ itemId, qty }) => qty <= (state.checkedQuantities[itemId] ?? 0))
-  return { ...state, checkedQuantities: Object.fromEntries(checkedMaterials.map(({ itemId, qty }) => [itemId, qty])) }
+/** Removes the choices, held amounts and checked quantities that `plan` does not use, so no later target gets them. */
+export function removeUnused(state, plan) {
+  const checkedMaterials = plan.materials.filter(material => isChecked(state, material))
+  return {
+    ...filterItems(state, itemId => plan.graph.productions.has(itemId)),
+    checkedQuantities: Object.fromEntries(checkedMaterials.map(({ itemId, qty }) => [itemId, qty])),
+  }
 }
 
 /** Restores what `state` lacks of `previousState`, and keeps the edits that were made since. */

@@ -4,6 +4,7 @@ import { groupByKeys } from '../collections'
 import { MAX_QUANTITY } from '../quantity'
 import { formatCount, formatDuration, formatNumber } from '../text/format'
 import { ItemCounter } from './ItemCounter'
+import { isChecked } from './planState'
 import { getResolvedRecipe } from './production'
 
 /** Returns `{ number, recipe, batchCount, note }` for each step. `note` has the round and the leftover, or is empty. */
@@ -43,24 +44,24 @@ export function formatStepTotals(catalog, steps) {
 export function formatAddedMessage(itemName, previousQty, addedQty) {
   const totalQty = previousQty + addedQty
   if (totalQty > MAX_QUANTITY) {
-    return `Planned ${formatNumber(MAX_QUANTITY)} ${itemName}, the limit for one item, instead of ${formatNumber(totalQty)}`
+    return `${formatNumber(totalQty)} is over the limit for one item. Plan now has ${formatNumber(MAX_QUANTITY)} ${itemName}.`
   }
   if (previousQty > 0) return `Plan now has ${formatNumber(totalQty)} ${itemName}`
   return `Added ${formatNumber(addedQty)} ${itemName}`
 }
 
 /** Returns the plan as plain text for sharing, with item names in `nameLang`. */
-export function formatPlanText(catalog, { targets, checkedQuantities }, plan, nameLang) {
+export function formatPlanText(catalog, state, plan, nameLang) {
   const formatStack = ({ itemId, qty }) => `${formatNumber(qty)} ${getItemName(catalog, itemId, nameLang)}`
-  const formatMaterial = material => `${material.itemId in checkedQuantities ? '☑' : '☐'} ${formatStack(material)}`
+  const formatMaterial = material => `${isChecked(state, material) ? '☑' : '☐'} ${formatStack(material)}`
 
   function formatStep({ number, recipe, batchCount }) {
     const sentence = formatRecipeSentence(summarizeRecipe(catalog, recipe, nameLang, { batchCount }))
-    return `${number}. ${sentence}, ${formatCount(batchCount, 'batch', 'batches')}`
+    return `${number}. Make ${sentence}, ${formatCount(batchCount, 'batch', 'batches')}`
   }
 
   const sections = [
-    { title: 'Starladle plan', lines: targets.map(formatStack) },
+    { title: 'Starladle plan', lines: state.targets.map(formatStack) },
     { title: 'Gather', lines: plan.materials.map(formatMaterial) },
     { title: 'Already have', lines: plan.held.map(formatStack) },
     { title: 'Steps', lines: describeSteps(plan).map(formatStep) },

@@ -1,0 +1,181 @@
+import { screen } from '@testing-library/react-native'
+import { Share } from 'react-native'
+
+import { enterText, openTab, pressButton, pressByRole, renderApp, TABLET_WINDOW } from '../support/renderApp'
+
+async function renderPlan(linkPath, options) {
+  await renderApp({ url: `starladle://${linkPath}`, ...options })
+  await pressButton('Add to plan')
+  await pressButton('View plan')
+}
+
+const getMaterial = name => screen.getByRole('checkbox', { name })
+
+describe('adding a target', () => {
+  test('a second press increases the quantity', async () => {
+    await renderApp({ url: 'starladle://item/warp-cell' })
+
+    await pressButton('Add to plan')
+    await pressButton('Add to plan')
+
+    expect(screen.getByText('Plan now has 2 Warp Cell')).toBeOnTheScreen()
+  })
+
+  test('a quantity above the limit is capped with a message', async () => {
+    await renderApp({ url: 'starladle://recipe/refiner-124' })
+    await enterText('Batches', '9999')
+
+    await pressButton('Add to plan')
+
+    expect(screen.getByText('49,995 is over the limit for one item. Plan now has 9,999 Chlorine.')).toBeOnTheScreen()
+  })
+
+  test('the toast opens the plan above Search after its page has closed', async () => {
+    await renderApp({ url: 'starladle://item/warp-cell' })
+    await pressButton('Add to plan')
+    await pressButton('Back')
+
+    await pressButton('View plan')
+    await pressButton('Back')
+
+    expect(screen.getByRole('button', { name: 'Open plan, 1 item' })).toBeVisible()
+  })
+
+  test('the toast opens the plan after a change of tab', async () => {
+    await renderApp({ url: 'starladle://item/warp-cell' })
+    await pressButton('Add to plan')
+    await openTab('Pinned')
+
+    await pressButton('View plan')
+
+    expect(getMaterial('50 Copper')).toBeVisible()
+  })
+
+  test('the toast opens the plan on a tablet', async () => {
+    await renderPlan('item/warp-cell', { window: TABLET_WINDOW })
+
+    expect(getMaterial('50 Copper')).toBeVisible()
+  })
+})
+
+describe('views', () => {
+  test('checking a material advances the progress', async () => {
+    await renderPlan('item/warp-cell')
+
+    await pressByRole('checkbox', '50 Copper')
+
+    expect(getMaterial('50 Copper')).toBeChecked()
+    expect(screen.getByText('1 of 4 gathered')).toBeVisible()
+  })
+
+  test('a step has its station, time and batch count', async () => {
+    await renderPlan('recipe/refiner-124')
+    await enterText('Chlorine quantity', '600')
+
+    await pressByRole('radio', 'Steps')
+
+    const name = '600 Chlorine from 240 Salt and 240 Oxygen, Medium Refiner, 43.2 s, 120 batches'
+    expect(screen.getByRole('button', { name })).toBeVisible()
+  })
+
+  test('a tree row opens its Item Page', async () => {
+    await renderPlan('item/warp-cell')
+    await pressByRole('radio', 'Tree')
+
+    await pressByRole('link', '50 Copper, for Chromatic Metal')
+
+    expect(screen.getByRole('heading', { name: 'Copper' })).toBeVisible()
+  })
+})
+
+describe('choices', () => {
+  test('a held amount reduces the materials', async () => {
+    await renderPlan('item/creature-pellets')
+    await enterText('Creature Pellets quantity', '7')
+
+    await pressButton('Change target Creature Pellets')
+    await enterText('Amount you have', '2')
+    await pressButton('Close')
+
+    expect(getMaterial('60 Carbon')).toBeVisible()
+  })
+
+  test('a material can be made instead', async () => {
+    await renderPlan('item/warp-cell')
+
+    await pressButton('Change Condensed Carbon')
+    await pressByRole('radio', /^1 Condensed Carbon from 2 Carbon,/)
+    await pressButton('Close')
+
+    expect(getMaterial('40 Carbon')).toBeVisible()
+  })
+
+  test('one of 239 options is selected by a misspelt name', async () => {
+    await renderPlan('recipe/cooking-913')
+    await pressButton('Change target Fish Biscuit')
+    await pressButton(/Swap: 239 options/)
+
+    await enterText('Search 239 options', 'stonscale')
+    await pressByRole('radio', /^Stonescale Shark/)
+    await pressButton('Close')
+
+    expect(getMaterial('1 Stonescale Shark')).toBeVisible()
+  })
+
+  test('"Reset choices" restores the default plan', async () => {
+    await renderPlan('item/warp-cell')
+    await pressButton('Change target Warp Cell')
+    await pressByRole('radio', 'Gather or buy it')
+    await pressButton('Close')
+
+    await pressButton('Reset choices')
+
+    expect(getMaterial('50 Copper')).toBeVisible()
+  })
+})
+
+describe.each(['Remove Warp Cell', 'Clear plan'])('"%s"', buttonName => {
+  test('shows the empty state', async () => {
+    await renderPlan('item/warp-cell')
+
+    await pressButton(buttonName)
+
+    expect(screen.getByRole('heading', { name: 'Nothing planned yet' })).toBeVisible()
+  })
+
+  test('is undone with its checked materials', async () => {
+    await renderPlan('item/warp-cell')
+    await pressByRole('checkbox', '50 Copper')
+    await pressButton(buttonName)
+
+    await pressButton('Undo')
+
+    expect(getMaterial('50 Copper')).toBeChecked()
+  })
+})
+
+describe('sharing', () => {
+  test('sends the plan as text', async () => {
+    const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: Share.sharedAction })
+    await renderPlan('item/creature-pellets')
+
+    await pressButton('Share plan')
+
+    const sections = [
+      'Starladle plan\n1 Creature Pellets',
+      'Gather\n☐ 60 Carbon',
+      'Steps\n1. Make 5 Creature Pellets from 60 Carbon, Crafting, 1 batch',
+      'Left over\n4 Creature Pellets',
+    ]
+    expect(share).toHaveBeenCalledWith({ message: sections.join('\n\n') })
+  })
+
+  test('reports a failure', async () => {
+    jest.spyOn(Share, 'share').mockRejectedValue(new Error('no activity'))
+    await renderPlan('item/bread')
+
+    await pressButton('Share plan')
+
+    expect(screen.getByText('Couldn’t share the plan. Try again.')).toBeOnTheScreen()
+  })
+})
