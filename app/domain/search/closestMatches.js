@@ -1,12 +1,13 @@
-import { sortByKeys } from '../collections'
+import { removeDuplicates, sortByKeys } from '../collections'
 import { countMissingCharacters, filterByCharacterMask, getCharacterMask, getEditDistance } from './editDistance'
 import { COSTS, getMaxEdits, getTypoCost } from './matchCosts'
-import { getEntries, getSyllableEntries, getSyllableKey, listEntriesWithSimilarStart } from './nameEntries'
+import { getEntries, getSyllableEntries, getSyllableKey, getStartIndex } from './nameEntries'
 import { findWordMatches } from './wordMatches'
 
 /** Compares whole keys, so a missing or extra space costs nothing. */
 function findKeyMatches(field, key, maxEdits) {
-  const entries = maxEdits === 1 && key.length > 2 ? listEntriesWithSimilarStart(field, key) : getEntries(field)
+  const entries =
+    maxEdits === 1 && key.length > 2 ? removeDuplicates(getStartIndex(field)(key).flat()) : getEntries(field)
   const matches = []
   filterByCharacterMask(entries, getCharacterMask(key), maxEdits).forEach(entry => {
     const cost = getTypoCost(key, entry.key, maxEdits)

@@ -1,7 +1,8 @@
-import { groupByKeys, removeDuplicates } from '../collections'
+import { groupByKeys } from '../collections'
 import { getCharacterMask } from './editDistance'
 import { memoize } from './memoize'
 import { splitWords } from './normalization'
+import { createStartIndex } from './startIndex'
 
 // Only approximate matching reads these tables, so each is built on first use.
 
@@ -21,17 +22,8 @@ export const getEntries = memoize(field => {
   }))
 })
 
-function listStartPairs(key) {
-  return [key.slice(0, 2), key.slice(1, 3), key.charAt(0) + key.charAt(2)]
-}
-
-const getEntriesByStart = memoize(field => groupByKeys(getEntries(field), entry => listStartPairs(entry.key)))
-
-/** Returns the entries that one edit can make start like `key`: two of their first three characters agree with it. */
-export function listEntriesWithSimilarStart(field, key) {
-  const entriesByStart = getEntriesByStart(field)
-  return removeDuplicates(listStartPairs(key).flatMap(pair => entriesByStart.get(pair) ?? []))
-}
+/** Returns the start index of the entries of `field`, for one edit. */
+export const getStartIndex = memoize(field => createStartIndex(getEntries(field), 1))
 
 /** Returns `[{ word, mask, entries }]` for the distinct words of `field`, with the entries that contain each. */
 export const getWordEntries = memoize(field =>

@@ -1,15 +1,18 @@
 // Plural and case endings of nouns and adjectives, in folded spelling.
 const ENDINGS_BY_LANGUAGE = {
-  en: 'ies?|(?<=[clr]|it)y|es?|(?<![su])s',
+  en: 'es?|(?<![su])s',
   de: '(?:e[mr]?|n|s){1,3}',
   fr: 'aux?|al(?:es?)?|e{0,2}s|ee?|x',
   it: 'h?[aeio]{1,2}',
   es: 'ces?|z|es?|s',
   pt: '[ao]es|aos?|[ae](?:is|l)|ns|m|es?|s',
-  nl: 'eren|ssen|(?<=l)len|(?<=b)ben|(?<=k)ken|(?<=t)ten|(?<=f)fen|en?|s',
+  nl: 'eren|s?(?:e[ns]?|s)',
   pl: 'i?(?:ami|ach|owi|ow|om|ego|emu|em|ej|[aeou])|[iy](?:ch|mi?)?',
   ru: '[иь]?(?:[аяыи](?:ми?|х)|[ое](?:го|му|[виме])|ая|яя|ую|юю|[ыи][еи]|[аяоеуюыиь])',
 }
+
+// Spelling changes that accompany an ending: berry and berries, cel and cellen, plaat and platen.
+const RESPELLINGS = { en: [/([a-z]{2})ies?\b/g, '$1y'], nl: [/([a-z])\1/g, '$1'] }
 
 const MIN_STEM_LENGTH = 3
 // Frequent nouns with a shorter stem: Ei and Eier, pez and peces, pão and pães.
@@ -31,6 +34,8 @@ export function getBaseLanguage(langCode) {
 
 /** Removes the inflectional ending of each word of `foldedText`, so that singular and plural compare equal. */
 export function stemWords(foldedText, langCode) {
-  const endingPattern = ENDING_PATTERNS.get(getBaseLanguage(langCode))
-  return endingPattern ? foldedText.replace(endingPattern, '$1') : foldedText
+  const language = getBaseLanguage(langCode)
+  if (!ENDING_PATTERNS.has(language)) return foldedText
+  const text = RESPELLINGS[language] ? foldedText.replace(...RESPELLINGS[language]) : foldedText
+  return text.replace(ENDING_PATTERNS.get(language), '$1')
 }
