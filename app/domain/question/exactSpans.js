@@ -1,10 +1,12 @@
 import { stemWords } from '../search/stemming'
 
 // A span is `{ start, end, cost, meaning }` over the tokens from `start` up to `end`. Of equal spans the cheapest wins.
-export const SPAN_COSTS = { exact: 0, inflected: 1, symbol: 2, misspelled: 3, wordPrefix: 6 }
+export const SPAN_COSTS = { exact: 0, inflected: 1, symbol: 2, misspelled: 3, loosePhrase: 6 }
 
 const MAX_ENDINGS_LENGTH = 6
 const MIN_PREFIX_LENGTH = 3
+const MIN_SWAPPED_LENGTH = 5
+const MAX_SWAPPED_LENGTH = 12
 
 function containsComma(item) {
   return Object.values(item.names).some(name => name.includes(','))
@@ -31,6 +33,16 @@ function findPrefixMeaning({ meaningsByPrefix }, word) {
   return undefined
 }
 
+/** Finds "value" for "vaule". Unlike other typos, swapped letters seldom spell another word. */
+function findSwappedPhraseMeaning({ meaningsByKey }, word) {
+  if (word.length < MIN_SWAPPED_LENGTH || word.length > MAX_SWAPPED_LENGTH) return undefined
+  for (let index = 1; index < word.length - 1; index++) {
+    const meaning = meaningsByKey.get(word.slice(0, index) + word[index + 1] + word[index] + word.slice(index + 2))
+    if (meaning?.roles) return meaning
+  }
+  return undefined
+}
+
 /** Returns every span of `tokens` that `lexicon` lists, as typed or with other endings. Spans may overlap. */
 export function findExactSpans(lexicon, tokens) {
   const text = tokens.map(token => token.text).join(' ')
@@ -47,7 +59,9 @@ export function findExactSpans(lexicon, tokens) {
       spans.push({ start, end, cost, meaning })
     }
 
-    addSpan(start + 1, SPAN_COSTS.wordPrefix, findPrefixMeaning(lexicon, firstToken.text))
+    const looseMeaning =
+      findPrefixMeaning(lexicon, firstToken.text) ?? findSwappedPhraseMeaning(lexicon, firstToken.text)
+    addSpan(start + 1, SPAN_COSTS.loosePhrase, looseMeaning)
     for (let end = start + 1; end <= tokens.length && key.length < maxKeyLength; end++) {
       key += tokens[end - 1].text
       hasComma ||= end > start + 1 && tokens[end - 1].followsComma
@@ -56,6 +70,8 @@ export function findExactSpans(lexicon, tokens) {
       if (symbolMeaning) addSpan(end, getSymbolCost(tokens, start, end), symbolMeaning)
       for (let index = 0; index < stemLists.length && firstToken.type === 'word'; index++) {
         stemKeys[index] += stemLists[index][end - 1]
+        // Words that have no ending spell a stem only by chance: "me than" and Methane.
+        if (end > start + 1 && stemKeys[index] === key) continue
         addSpan(end, SPAN_COSTS.inflected, lexicon.languages[index].meaningsByStemKey.get(stemKeys[index]))
       }
     }

@@ -3,26 +3,15 @@ import { findExactSpans } from './exactSpans'
 import { getLexicon } from './lexicon'
 import { findMisspelledSpans } from './misspelledSpans'
 import { parseDigits } from './quantities'
-import { hasRole, isUnknown } from './terms'
+import { isUnknown } from './terms'
 import { tokenizeQuestion } from './tokenize'
-
-const HANGUL_PATTERN = /^[\u1100-\u1112]/
-
-/** 은 is Silver and a particle, and 금 is Gold and half of 지금. One syllable is a name only as a word of its own. */
-function isWordFragment({ start, end, meaning }, tokens, spans) {
-  if (meaning.roles || end - start > 1 || !HANGUL_PATTERN.test(tokens[start].text)) return false
-  const isInsideWord = index =>
-    tokens[index]?.isAttached && [tokens[index - 1], tokens[index]].every(token => token.type === 'syllable')
-  const followsConjunction = () => spans.some(span => span.end === start && hasRole(span.meaning, 'and'))
-  const precedesPhrase = () => spans.some(span => span.start === end)
-  return (isInsideWord(start) && !followsConjunction()) || (isInsideWord(end) && !precedesPhrase())
-}
+import { ignoreWordFragments } from './wordFragments'
 
 /** Returns the spans that remain when each token goes to the longest span over it, keyed by their start. */
 function selectLongestSpans(tokens, spans) {
   const offsets = [0]
   tokens.forEach((token, index) => offsets.push(offsets[index] + token.text.length))
-  const getLength = span => span.matchedLength ?? offsets[span.end] - offsets[span.start]
+  const getLength = span => offsets[span.end] - offsets[span.start] - (span.mistypedLength ?? 0)
 
   const isTaken = tokens.map(() => false)
   const spansByStart = new Map()
@@ -41,9 +30,7 @@ function joinTokens(tokens) {
 /** Returns the terms of `question` in order, without filler words. Adjacent unknown tokens form one term. */
 export function extractTerms(searchIndex, question) {
   const tokens = tokenizeQuestion(question)
-  const exactSpans = findExactSpans(getLexicon(searchIndex), tokens).map((span, index, spans) =>
-    isWordFragment(span, tokens, spans) ? { ...span, meaning: { roles: ['filler'] } } : span,
-  )
+  const exactSpans = ignoreWordFragments(question, tokens, findExactSpans(getLexicon(searchIndex), tokens))
   const spansByStart = selectLongestSpans(tokens, [
     ...exactSpans,
     ...findMisspelledSpans(searchIndex, tokens, exactSpans),

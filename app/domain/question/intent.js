@@ -1,4 +1,5 @@
 import { getProducingRecipes } from '../catalog/catalog'
+import { STATIONS } from '../catalog/stations'
 import { findProduct, listMentions } from './mentions'
 import { hasRole, includesRole, isUnknown } from './terms'
 
@@ -7,6 +8,7 @@ function classifyWithoutItem(terms) {
   // "How much money is my ship worth" and "best price for zzqx" ask about something that is not an item.
   const hasOtherSubject = includesRole(terms, 'otherTopic') || terms.some(isUnknown)
   if (includesRole(terms, 'money')) return hasOtherSubject && includesRole(terms, 'howMuch') ? 'unknown' : 'profit'
+  if (includesRole(terms, 'best') && includesRole(terms, 'yield', ...STATIONS) && !hasOtherSubject) return 'profit'
   if (!includesRole(terms, 'value') || includesRole(terms, 'otherTopic')) return 'unknown'
   return includesRole(terms, 'best') || (includesRole(terms, 'what') && !hasOtherSubject) ? 'profit' : 'unknown'
 }
@@ -20,23 +22,44 @@ function classifyMoneyQuestion(terms) {
     : 'profit'
 }
 
-function asksForUses(catalog, terms, { item, before, after, isIngredient }) {
-  if (includesRole(terms, 'use')) return true
-  if (hasRole(before, 'make', 'need', 'for')) return false
-  // "I have no carbon" and "I have 5 carbon, how do I get more" ask for the item.
-  if (hasRole(before, 'have')) return includesRole(terms, 'what') && !includesRole(terms, 'need')
-  if (isIngredient || includesRole(terms, 'combine')) return !hasRole(before, 'into', 'yield')
-
+/** True for "what is X for" and "X turns into what". */
+function endsWithOpenTarget(terms, item) {
   const laterTerms = terms.slice(terms.findIndex(term => term.item === item) + 1)
   const lastTerm = laterTerms.filter(term => !hasRole(term, 'what') && !isUnknown(term)).pop()
-  if (hasRole(lastTerm, 'for', 'into') && (includesRole(terms, 'what') || !laterTerms.some(isUnknown))) return true
-  if (includesRole(terms, 'what') && hasRole(after, 'yield')) return true
-  // "Refine X" asks how to make X, unless no refiner makes it.
-  const isRefined = getProducingRecipes(catalog, item.id).some(recipe => recipe.station === 'refiner')
+  // The unknown word of "what do I need X for lol" is noise, but that of "need X for Nada" is the target.
+  const ignoresUnknownTerms = includesRole(terms, 'what') && !includesRole(terms, 'make', 'best')
+  return hasRole(lastTerm, 'for', 'into') && (ignoresUnknownTerms || !laterTerms.some(isUnknown))
+}
+
+/** "Refine X" asks how to make X, unless no refiner makes it or the question is what comes out. */
+function asksToRefineItem(catalog, terms, { item, before, after }) {
   if (!includesRole(terms, 'refiner') || hasRole(before, 'into') || includesRole(terms, 'need')) return false
-  return includesRole(terms, 'what')
-    ? !hasRole(after, 'make', 'makeSuffix')
-    : !isRefined && !includesRole(terms, 'make', 'makeSuffix')
+  if (includesRole(terms, 'what')) return !hasRole(after, 'make', 'makeSuffix', 'from')
+  const isRefinerOutput = getProducingRecipes(catalog, item.id).some(recipe => recipe.station === 'refiner')
+  return !isRefinerOutput && !includesRole(terms, 'make', 'makeSuffix')
+}
+
+/** True for "what can I use to get X", where the use belongs to something else. */
+function isNamedAsProduct(terms, { before }) {
+  const useIndex = terms.findIndex(term => hasRole(term, 'use'))
+  return useIndex !== -1 && hasRole(before, 'make') && !hasRole(before, 'recipe') && useIndex < terms.indexOf(before)
+}
+
+function asksForUses(catalog, terms, mention) {
+  const { item, before, after, isIngredient } = mention
+  const isOpenQuestion = includesRole(terms, 'what') && !includesRole(terms, 'need')
+  if (includesRole(terms, 'use') || endsWithOpenTarget(terms, item)) return !isNamedAsProduct(terms, mention)
+  if (hasRole(before, 'make', 'need', 'for') && !isIngredient) return false
+  // "I have 5 carbon, how do I get more" asks for the item.
+  if (hasRole(before, 'have')) return isOpenQuestion
+  if (isIngredient || includesRole(terms, 'combine')) return !hasRole(before, 'into', 'yield')
+  return (isOpenQuestion && hasRole(after, 'yield')) || asksToRefineItem(catalog, terms, mention)
+}
+
+function classifyWithOneItem(catalog, terms, mention) {
+  if (asksForUses(catalog, terms, mention)) return 'use'
+  const asksForAmount = includesRole(terms, 'howMuch') && !includesRole(terms, 'make', 'makeSuffix', 'need', 'refiner')
+  return asksForAmount ? 'value' : 'make'
 }
 
 /** Returns `{ intent, items }` for `terms`. The subject is the first of `items`. */
@@ -47,9 +70,9 @@ export function classifyIntent(catalog, terms) {
 
   const moneyIntent = classifyMoneyQuestion(terms)
   if (moneyIntent) return { intent: moneyIntent, items }
-  if (items.length === 1) return { intent: asksForUses(catalog, terms, mentions[0]) ? 'use' : 'make', items }
+  if (items.length === 1) return { intent: classifyWithOneItem(catalog, terms, mentions[0]), items }
 
-  const product = findProduct(mentions, terms)?.item
+  const product = findProduct(catalog, mentions, terms)?.item
   if (!product) return { intent: 'combine', items }
   return { intent: 'make', items: [product, ...items.filter(item => item !== product)] }
 }

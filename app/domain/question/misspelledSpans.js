@@ -1,26 +1,19 @@
 import { SPAN_COSTS } from './exactSpans'
-import { findSimilarNames, MAX_EDITS } from './similarNames'
+import { countTypos, findNamesAtStart, MAX_EDITS } from './similarNames'
 import { isStopWord } from './stopWords'
+import { compactSyllables } from './tokenize'
 
-const MAX_KEY_LENGTH = 44
-// Several short words are often within two edits of a short name by chance: "car bomb" and Carbon.
-const MIN_MULTIWORD_LENGTH_FOR_TWO_EDITS = 8
+// Adjacent words often resemble a shorter name by chance: "me than" and Methane.
+const MIN_SPLIT_NAME_LENGTH = 8
 
 /** A correctly spelled word is not a typo, so it can be part of a misspelled name only if the name contains it. */
-function isPlausibleTypo(nameFields, spanTokens, knownTokens, { entry, distance }) {
-  const words = spanTokens.filter(token => token.type !== 'syllable')
-  if (spanTokens.length === 1) return !nameFields.some(field => isStopWord(spanTokens[0].text, field.langCode))
-  if (words.length > entry.words.length && distance > 1 && entry.key.length < MIN_MULTIWORD_LENGTH_FOR_TWO_EDITS)
-    return false
-  return words.every(
-    token => !knownTokens.has(token) || entry.words.includes(token.text) || isInnerPart(token, spanTokens, entry),
-  )
-}
-
-/** True for the "s" of "pilgrim's tonik" and the "di" of "di hydrogin", where the name has no such separate word. */
-function isInnerPart(token, spanTokens, { key }) {
-  if (token === spanTokens[0]) return key.startsWith(token.text) && !key.startsWith(spanTokens[1].text[0])
-  return token !== spanTokens[spanTokens.length - 1]
+function isPlausibleTypo(nameFields, spanTokens, knownTokens, { key, name }) {
+  const isEverydayWord = token =>
+    knownTokens.has(token) || nameFields.some(field => isStopWord(token.text, field.langCode))
+  if (spanTokens.length === 1) return !isEverydayWord(spanTokens[0])
+  const wordTokens = spanTokens.filter(token => token.type !== 'syllable')
+  if (wordTokens.length > name.split(/[ '’-]/).length && key.length < MIN_SPLIT_NAME_LENGTH) return false
+  return wordTokens.every(token => key.includes(token.text) || !isEverydayWord(token))
 }
 
 /** Returns the spans of `tokens` that are a misspelled name. Each has a token that none of `exactSpans` explains. */
@@ -34,29 +27,32 @@ export function findMisspelledSpans({ nameFields }, tokens, exactSpans) {
   const continuesRun = tokens.map(
     (token, index) => token.isAttached && isUnknownSyllable(token) && isUnknownSyllable(tokens[index - 1]),
   )
+  const compactTexts = tokens.map(token => compactSyllables(token.text))
   const spans = []
 
-  for (let start = 0; start < tokens.length; start++) {
-    if (continuesRun[start]) continue
+  const addSpans = (start, entry) => {
     let key = ''
     let hasUnknownToken = false
-    for (let end = start + 1; end <= tokens.length; end++) {
-      const token = tokens[end - 1]
-      key += token.text
-      if (token.type === 'operator' || key.length > MAX_KEY_LENGTH + MAX_EDITS) break
-      hasUnknownToken ||= !knownTokens.has(token)
-      if (!hasUnknownToken || continuesRun[end]) continue
-      for (const match of nameFields.flatMap(field => findSimilarNames(field, key))) {
-        if (!isPlausibleTypo(nameFields, tokens.slice(start, end), knownTokens, match)) continue
-        spans.push({
-          start,
-          end,
-          cost: SPAN_COSTS.misspelled + match.distance,
-          meaning: { item: match.entry.item },
-          matchedLength: Math.min(key.length, match.entry.key.length) - match.distance / 2,
-        })
-      }
+    for (let end = start + 1; end <= tokens.length && key.length < entry.key.length + MAX_EDITS; end++) {
+      if (tokens[end - 1].type === 'operator') return
+      key += compactTexts[end - 1]
+      hasUnknownToken ||= !knownTokens.has(tokens[end - 1])
+      const typoCount = hasUnknownToken && !continuesRun[end] ? countTypos(key, entry) : Infinity
+      if (typoCount === Infinity) continue
+      const spanTokens = tokens.slice(start, end)
+      if (!isPlausibleTypo(nameFields, spanTokens, knownTokens, entry)) continue
+      // Mistyped characters add no length, so a span gains nothing by taking in the word beside it.
+      const foldedLength = spanTokens.reduce((total, token) => total + token.text.length, 0)
+      const mistypedLength = Math.ceil((typoCount * foldedLength) / key.length)
+      spans.push({ start, end, cost: SPAN_COSTS.misspelled + typoCount, meaning: { item: entry.item }, mistypedLength })
     }
   }
+
+  let remainingText = compactTexts.join('')
+  compactTexts.forEach((compactText, start) => {
+    const entries = continuesRun[start] ? [] : nameFields.flatMap(field => findNamesAtStart(field, remainingText))
+    entries.forEach(entry => addSpans(start, entry))
+    remainingText = remainingText.slice(compactText.length)
+  })
   return spans
 }

@@ -4,10 +4,12 @@ import { classifyIntent } from './intent'
 import { resolvePartialNames } from './partialNames'
 import { assignQuantities, mergeNumbers } from './quantities'
 import { hasRole, includesRole } from './terms'
+import { truncateQuestion } from './tokenize'
 
 export { MAX_QUESTION_LENGTH } from './tokenize'
 
 const REFINER_SIZE_ROLES = ['small', 'medium', 'large']
+// Japanese and Korean put a number after its noun.
 const KANA_OR_HANGUL_PATTERN = /[\u1100-\u11ff\u3041-\u30fa\uac00-\ud7a3]/
 
 function findStation(terms) {
@@ -33,9 +35,10 @@ function findRefinerSize(terms) {
  * - `station`, `refinerSize`: null unless the question names them.
  */
 export function parseQuestion(searchIndex, question) {
-  const terms = resolvePartialNames(searchIndex, mergeNumbers(extractTerms(searchIndex, question)))
+  const text = truncateQuestion(question)
+  const terms = resolvePartialNames(searchIndex, mergeNumbers(extractTerms(searchIndex, text)))
   const { intent, items } = classifyIntent(searchIndex.catalog, terms)
-  const quantitiesByItem = assignQuantities(terms, items[0], KANA_OR_HANGUL_PATTERN.test(question))
+  const quantitiesByItem = assignQuantities(terms, items[0], KANA_OR_HANGUL_PATTERN.test(text))
   return {
     intent,
     itemIds: items.map(item => item.id),

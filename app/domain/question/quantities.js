@@ -67,7 +67,10 @@ export function assignQuantities(terms, subject, doesNumberFollowNoun) {
     const candidates = doesNumberFollowNoun ? [previousItem, nextItem] : [nextItem, term.hasDigits && previousItem]
     const item = candidates.find(candidate => candidate && !quantitiesByItem.has(candidate))
     if (item) quantitiesByItem.set(item, term.number)
-    else if (term.hasDigits && isFreeStanding(terms, index)) freeQuantity ??= term.number
+    // The 2 of "how 2 make" is a word.
+    else if (term.hasDigits && isFreeStanding(terms, index) && !hasRole(terms[index + 1], 'make')) {
+      freeQuantity ??= term.number
+    }
   })
   if (subject && freeQuantity && !quantitiesByItem.has(subject)) quantitiesByItem.set(subject, freeQuantity)
   return quantitiesByItem

@@ -1,12 +1,14 @@
 export default {
   phrases: {
     make: 'maak, maakt, maken, gemaakt, krijg*, vind*, recept*, bouw*, kom ik aan, kom je aan, bak, bakken, kook, ingrediënten',
-    need: 'nodig, wil, zoek, geen',
+    recipe: 'recept*, ingrediënten',
+    need: 'nodig, wil, zoek, geen, zonder',
     yield: 'geeft, geven, wordt, levert',
-    use: 'waarvoor, gebruik*, doen met, doe ik met, doe je met, moet ik met, goed voor, nut, dient, te veel',
+    use: `waarvoor, gebruik*, doen met, doe ik met, doe je met, moet ik met, goed voor, nut, dient, te veel,
+      nuttig`,
     combine: 'combineer*, meng*, samen, geeft, geven, wat gebeurt',
-    value: 'waard, waarde, prijs, kost, kosten, verkoop*, verkopen',
-    profit: 'winst*, verdien*, rijk, blut, lucratie*, duurste',
+    value: 'waard, waarde, prijs, kost, kosten, verkoop*, verkopen, krijg ik voor, krijg je voor, opbrengst',
+    profit: 'winst*, verdien*, rijk, blut, lucratie*, duurste, miljonair*',
     money: 'geld',
     best: 'beste, meest, meeste, hoogste',
     what: 'wat, welk, welke, iets',
