@@ -1,20 +1,9 @@
-import { removeDuplicates, sortByKeys } from '../collections'
+import { sortByKeys } from '../collections'
 import { countMissingCharacters, filterByCharacterMask, getCharacterMask, getEditDistance } from './editDistance'
-import { COSTS, getMaxEdits, getTypoCost } from './matchCosts'
-import { getEntries, getSyllableEntries, getSyllableKey, getStartIndex } from './nameEntries'
+import { COSTS, getMaxEdits } from './matchCosts'
+import { getEntries, getSyllableEntries, getSyllableKey } from './nameEntries'
+import { findTypoMatches } from './typoMatches'
 import { findWordMatches } from './wordMatches'
-
-/** Compares whole keys, so a missing or extra space costs nothing. */
-function findKeyMatches(field, key, maxEdits) {
-  const entries =
-    maxEdits === 1 && key.length > 2 ? removeDuplicates(getStartIndex(field)(key).flat()) : getEntries(field)
-  const matches = []
-  filterByCharacterMask(entries, getCharacterMask(key), maxEdits).forEach(entry => {
-    const cost = getTypoCost(key, entry.key, maxEdits)
-    if (cost !== Infinity) matches.push({ entry, cost })
-  })
-  return matches
-}
 
 /** A mistyped Hangul syllable or voiced kana is one error to the player, but several edits of the folded key. */
 function findSyllableMatches(field, query) {
@@ -35,7 +24,8 @@ export function findClosestMatches({ nameFields }, query, queryWords, isItemAllo
   const findMatches = maxEdits =>
     nameFields
       .flatMap(field => [
-        ...findKeyMatches(field, key, maxEdits),
+        // Whole keys are compared, so a missing or extra space costs nothing.
+        ...findTypoMatches(getEntries(field), key, maxEdits),
         ...findWordMatches(field, queryWords, maxEdits),
         ...(maxEdits === 1 ? findSyllableMatches(field, query) : []),
       ])

@@ -1,6 +1,6 @@
 // Skips equal characters and branches at a difference. For 2 edits or fewer this is faster than a distance matrix.
 function countEdits(source, sourceIndex, target, targetIndex, maxEdits, isPrefixAllowed) {
-  while (sourceIndex < source.length && source[sourceIndex] === target[targetIndex]) {
+  while (sourceIndex < source.length && source.charCodeAt(sourceIndex) === target.charCodeAt(targetIndex)) {
     sourceIndex++
     targetIndex++
   }
@@ -12,7 +12,9 @@ function countEdits(source, sourceIndex, target, targetIndex, maxEdits, isPrefix
   if (sourceRemainder === 0 || targetRemainder === 0) return minEdits
   if (maxEdits === 0) return Infinity
 
-  const isSwapped = source[sourceIndex] === target[targetIndex + 1] && source[sourceIndex + 1] === target[targetIndex]
+  const isSwapped =
+    source.charCodeAt(sourceIndex) === target.charCodeAt(targetIndex + 1) &&
+    source.charCodeAt(sourceIndex + 1) === target.charCodeAt(targetIndex)
   const remainingEdits = Math.min(
     countEdits(source, sourceIndex + 1, target, targetIndex + 1, maxEdits - 1, isPrefixAllowed),
     countEdits(source, sourceIndex + 1, target, targetIndex, maxEdits - 1, isPrefixAllowed),

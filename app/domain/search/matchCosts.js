@@ -1,7 +1,7 @@
 import { getEditDistance, getPrefixEditDistance } from './editDistance'
 
 /** The cost of each way in which a query can differ from a name. The lowest total ranks first. */
-export const COSTS = { wordOrder: 1, prefix: 2, omittedWord: 3, infix: 5, edit: 10, syllableEdit: 14 }
+export const COSTS = { wordOrder: 1, prefix: 2, omittedWord: 3, infix: 5, edit: 10, syllableEdit: 14, abbreviation: 14 }
 
 const MIN_MISSPELLED_PREFIX_LENGTH = 4
 const HAN_PATTERN = /[\u3400-\u9fff]/

@@ -2,7 +2,6 @@ import { groupByKeys } from '../collections'
 import { getCharacterMask } from './editDistance'
 import { memoize } from './memoize'
 import { splitWords } from './normalization'
-import { createStartIndex } from './startIndex'
 
 // Only approximate matching reads these tables, so each is built on first use.
 
@@ -22,16 +21,11 @@ export const getEntries = memoize(field => {
   }))
 })
 
-/** Returns the start index of the entries of `field`, for one edit. */
-export const getStartIndex = memoize(field => createStartIndex(getEntries(field), 1))
-
-/** Returns `[{ word, mask, entries }]` for the distinct words of `field`, with the entries that contain each. */
-export const getWordEntries = memoize(field =>
-  Array.from(
-    groupByKeys(getEntries(field), entry => entry.words),
-    ([word, entries]) => ({ word, mask: getCharacterMask(word), entries }),
-  ),
-)
+/** Returns `[{ key, mask, entries }]` for the distinct words of `field`, with the entries that contain each. */
+export const getWordEntries = memoize(field => {
+  const entriesByWord = groupByKeys(getEntries(field), entry => entry.words)
+  return [...entriesByWord.keys()].map(key => ({ key, mask: getCharacterMask(key), entries: entriesByWord.get(key) }))
+})
 
 /** Returns `text` with one character per syllable and without spaces or punctuation. */
 export function getSyllableKey(text) {

@@ -1,9 +1,10 @@
 import { removeDuplicates } from '../collections'
-import { filterByCharacterMask, getCharacterMask } from './editDistance'
-import { containsHan, COSTS, getMaxEdits, getTypoCost } from './matchCosts'
+import { createLineTable, forEachMatchingLine } from './lineTable'
+import { containsHan, COSTS, getMaxEdits } from './matchCosts'
 import { memoize } from './memoize'
 import { getWordEntries } from './nameEntries'
 import { foldWords, splitWords } from './normalization'
+import { findTypoMatches } from './typoMatches'
 
 // Omitting a word this short, such as "of" or "de", costs nothing.
 const MAX_PARTICLE_LENGTH = 2
@@ -12,26 +13,28 @@ const MAX_PARTICLE_LENGTH = 2
 const getAbbreviations = memoize(field => {
   const words = field.names.filter(name => name.includes('.')).flatMap(splitWords)
   const foldedWords = splitWords(foldWords(words.filter(word => word.endsWith('.')).join(' ')))
-  return getWordEntries(field).filter(({ word }) => word.length > MAX_PARTICLE_LENGTH && foldedWords.includes(word))
+  return getWordEntries(field).filter(({ key }) => key.length > MAX_PARTICLE_LENGTH && foldedWords.includes(key))
 })
+
+const getWordTable = memoize(wordEntries => createLineTable(wordEntries.map(entry => entry.key).join('\n')))
 
 /** Returns a Map from each word of `field` that matches `queryWord` to `{ cost, entries }`. */
 function matchWord(field, queryWord, editLimit) {
+  const wordEntries = getWordEntries(field)
   const maxEdits = Math.min(editLimit, getMaxEdits(queryWord))
   const canBeInfix = maxEdits > 0 || containsHan(queryWord)
-  const getCost = word => {
-    const offset = word.indexOf(queryWord)
-    if (offset === 0) return word === queryWord ? 0 : COSTS.prefix
-    return offset > 0 && canBeInfix ? COSTS.infix : getTypoCost(queryWord, word, maxEdits)
-  }
   const matchesByWord = new Map()
-  for (const { word, entries } of getAbbreviations(field)) {
-    if (queryWord.startsWith(word)) matchesByWord.set(word, { cost: COSTS.syllableEdit, entries })
+  // Each kind of match below is cheaper than the one before, which it replaces.
+  const setCost = ({ key, entries }, cost) => matchesByWord.set(key, { cost, entries })
+
+  for (const entry of getAbbreviations(field)) {
+    if (queryWord.startsWith(entry.key)) setCost(entry, COSTS.abbreviation)
   }
-  for (const { word, entries } of filterByCharacterMask(getWordEntries(field), getCharacterMask(queryWord), maxEdits)) {
-    const cost = getCost(word)
-    if (cost !== Infinity) matchesByWord.set(word, { cost, entries })
-  }
+  if (maxEdits > 0) findTypoMatches(wordEntries, queryWord, maxEdits).forEach(({ entry, cost }) => setCost(entry, cost))
+  forEachMatchingLine(getWordTable(wordEntries), queryWord, (lineIndex, isPrefix, isWholeLine) => {
+    if (isPrefix) setCost(wordEntries[lineIndex], isWholeLine ? 0 : COSTS.prefix)
+    else if (canBeInfix) setCost(wordEntries[lineIndex], COSTS.infix)
+  })
   return matchesByWord
 }
 
