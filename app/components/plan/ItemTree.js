@@ -45,7 +45,7 @@ export const ItemTreeRow = observer(function ItemTreeRow({ entry, caption, trail
   const quantity = formatNumber(node.qty)
   const parentText = parentId && `for ${getItemName(catalog, parentId, settings.nameLang)}`
   // At large text sizes the indent is small and the parent row is often off screen.
-  const visibleCaption = [isLargeText && parentText, caption].filter(Boolean).join(' · ')
+  const visibleCaption = [caption, isLargeText && parentText].filter(Boolean).join(' · ')
 
   return (
     <View style={styles.row}>
@@ -54,7 +54,7 @@ export const ItemTreeRow = observer(function ItemTreeRow({ entry, caption, trail
       ))}
       <Touchable
         role='link'
-        aria-label={[`${quantity} ${name}`, parentText, caption].filter(Boolean).join(', ')}
+        aria-label={[`${quantity} ${name}`, caption, parentText].filter(Boolean).join(', ')}
         accessibilityLanguage={langCode}
         onPress={() => openPage('Item', { itemId })}
         style={[styles.link, !isLargeText && styles.inlineLink]}

@@ -45,26 +45,21 @@ export const PlanActions = observer(function PlanActions() {
   const { plan } = useStores()
   const openSearch = useOpenSearch()
   const removeWithUndo = useUndoableRemoval()
+  const actions = [
+    { label: 'Add an item', icon: 'plus', onPress: openSearch },
+    plan.hasChoices && {
+      label: 'Reset choices',
+      icon: 'restore',
+      onPress: () => removeWithUndo('Recipes and amounts reset', plan.resetChoices),
+    },
+    { label: 'Clear plan', icon: 'trash-can-outline', onPress: () => removeWithUndo('Plan cleared', plan.clearPlan) },
+  ].filter(Boolean)
 
   return (
     <View style={styles.actions}>
-      <Button variant='secondary' icon='plus' label='Add an item' onPress={openSearch} style={styles.action} />
-      {plan.hasChoices && (
-        <Button
-          variant='secondary'
-          icon='restore'
-          label='Reset choices'
-          onPress={() => removeWithUndo('Recipes and amounts reset', plan.resetChoices)}
-          style={styles.action}
-        />
-      )}
-      <Button
-        variant='secondary'
-        icon='trash-can-outline'
-        label='Clear plan'
-        onPress={() => removeWithUndo('Plan cleared', plan.clearPlan)}
-        style={styles.action}
-      />
+      {actions.map(action => (
+        <Button key={action.label} variant='secondary' style={styles.action} {...action} />
+      ))}
     </View>
   )
 })
