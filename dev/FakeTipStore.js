@@ -12,7 +12,7 @@ const PURCHASE_STATES_BY_SCENARIO = {
 }
 
 /** The delay of each call in the `slow` scenario, and of the approval in `approvedLater`. */
-export const FAKE_TIP_DELAY_MS = 3000
+export const FAKE_TIP_DELAY_MS = 4000
 
 /**
  * An in-memory `tipStore`. In the `hanging` scenario no call settles; in `hangingPurchase` only `loadProducts` does.

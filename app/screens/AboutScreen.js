@@ -15,7 +15,7 @@ export function AboutScreen() {
 
   return (
     <ScrollScreen title='About'>
-      <MarkBanner title='Starladle' message='An offline recipe reference for No Man’s Sky' />
+      <MarkBanner title='Starladle' message='Offline recipes for No Man’s Sky' />
       <Notice
         icon='account-heart-outline'
         title='Unofficial and fan-made'

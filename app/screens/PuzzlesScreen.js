@@ -48,7 +48,12 @@ export const PuzzlesScreen = observer(function PuzzlesScreen() {
       {isAnswered && (
         <PuzzleFeedback isCorrect={isCorrect} explanation={puzzle.explanation} onLayout={scrollToFeedback} />
       )}
-      <Button label='New puzzle' icon='refresh' onPress={showNewPuzzle} />
+      <Button
+        variant={isAnswered ? 'primary' : 'secondary'}
+        label='New puzzle'
+        icon='refresh'
+        onPress={showNewPuzzle}
+      />
       <Button
         variant='secondary'
         label='Solve a code from your game'

@@ -3,7 +3,6 @@ import { useEffect } from 'react'
 import { StyleSheet } from 'react-native'
 
 import { MarkBanner } from '../components/about/MarkBanner'
-import { Notice } from '../components/about/Notice'
 import { EmptyState } from '../components/core/EmptyState'
 import { ScrollScreen } from '../components/core/Screen'
 import { Text } from '../components/core/Text'
@@ -13,11 +12,17 @@ import { useAnnouncement } from '../hooks/useAnnouncement'
 
 const INVITATION = {
   title: 'Leave a tip',
-  message: 'Starladle is free, with no ads and no tracking. If it has saved you some time, you can say thanks here.',
+  message: 'Starladle is free and has no ads. Tips unlock nothing, but they make our day.',
 }
-const THANK_YOU = {
-  title: 'Thank you!',
-  message: 'Your tip helps keep the recipes up to date for everyone. Safe travels, and may your refiner never run dry.',
+const BANNERS_BY_PURCHASE_STATE = {
+  pending: {
+    title: 'Almost there',
+    message: 'Your tip goes through once it’s approved. If it’s declined, nothing is charged.',
+  },
+  purchased: {
+    title: 'Thank you!',
+    message: 'Your tip helps keep the recipes up to date. May your refiner never run dry.',
+  },
 }
 const UNAVAILABLE = {
   title: 'Can’t reach the store',
@@ -25,7 +30,7 @@ const UNAVAILABLE = {
 }
 
 export const TipScreen = observer(function TipScreen() {
-  const { productStatus, hasTipped, pendingProductIds, loadProducts } = useStores().tips
+  const { productStatus, purchases, loadProducts } = useStores().tips
   const isUnavailable = productStatus === 'unavailable'
   useAnnouncement(isUnavailable ? UNAVAILABLE.title : null)
 
@@ -43,18 +48,11 @@ export const TipScreen = observer(function TipScreen() {
 
   return (
     <ScrollScreen title='Tip'>
-      <MarkBanner {...(hasTipped ? THANK_YOU : INVITATION)} />
+      <MarkBanner {...(BANNERS_BY_PURCHASE_STATE[purchases.at(-1)?.state] ?? INVITATION)} />
       <TipTiers />
       <Text variant='caption' color='textSecondary' style={styles.footnote}>
-        Tips unlock nothing: every feature is already yours. Each tip is a one-off payment.
+        Each tip is a one-off payment. Every feature stays free.
       </Text>
-      {pendingProductIds.length > 0 && (
-        <Notice
-          icon='timer-sand'
-          title='Waiting for approval'
-          message='Your tip goes through once it’s approved. If it’s declined, nothing is charged.'
-        />
-      )}
     </ScrollScreen>
   )
 })

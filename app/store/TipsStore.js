@@ -47,16 +47,11 @@ export class TipsStore {
       productStatus: observable,
       pricedTiers: observableRef,
       activeProductId: observable,
-      hasTipped: computed,
       pendingProductIds: computed,
       setPurchases: actionBound,
       loadProducts: actionBound,
       buyTip: actionBound,
     })
-  }
-
-  get hasTipped() {
-    return this.purchases.some(purchase => purchase.state === 'purchased')
   }
 
   get pendingProductIds() {

@@ -15,6 +15,21 @@ export const CREDIT_SECTIONS = [
     ],
   },
   {
+    title: 'Word lists for Ask',
+    credits: [
+      { title: 'English', description: 'SCOWL, © Kevin Atkinson. SCOWL licence.' },
+      { title: 'Dutch', description: '© OpenTaal. CC BY 3.0.' },
+      {
+        title: 'French, German and Italian',
+        description: 'Debian’s wfrench and wngerman, GPL 2.0 or later, and witalian, GPL 3.0 or later.',
+      },
+      { title: 'Polish', description: 'Debian’s wpolish. CC BY 4.0.' },
+      { title: 'Portuguese', description: 'Debian’s wportuguese, MPL 1.1, and wbrazilian, GPL 2.0.' },
+      { title: 'Russian', description: '© Alexander I. Lebedev. BSD-style licence.' },
+      { title: 'Spanish', description: '© Santiago Bosio, MPL 1.1, and Debian’s wspanish, public domain.' },
+    ],
+  },
+  {
     title: 'Fonts and icons',
     credits: [
       { title: 'EB Garamond', description: '© 2017 The EB Garamond Project Authors. SIL Open Font License 1.1.' },

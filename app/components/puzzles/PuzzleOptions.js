@@ -83,7 +83,7 @@ const useStyles = createStylesHook(colors => ({
     minHeight: 56,
     paddingHorizontal: 0,
   },
-  fullWidth: { flexBasis: '100%' },
+  fullWidth: { flexBasis: '100%', gap: SPACING.screen },
   success: { borderColor: colors.success },
   error: { borderColor: colors.error },
   badge: { position: 'absolute', top: -9, right: -7, borderRadius: 16, backgroundColor: colors.background },

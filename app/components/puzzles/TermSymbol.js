@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native'
+
 import { GLYPH_ICONS } from '../../domain/puzzles/patternPuzzles'
 import { UNKNOWN_TERM } from '../../domain/puzzles/terms'
 import { Icon } from '../core/Icon'
@@ -7,8 +9,8 @@ import { Text } from '../core/Text'
 const TEXT_PROPS_BY_NOTATION = {
   number: { variant: 'title' },
   digit: { variant: 'title' },
-  word: { variant: 'heading', maxFontSizeMultiplier: 1.6 },
-  glyph: { variant: 'heading', maxFontSizeMultiplier: 1.6 },
+  word: { variant: 'bodyBold', maxFontSizeMultiplier: 2 },
+  glyph: { variant: 'title', maxFontSizeMultiplier: 1.4 },
 }
 
 /** One number, digit, word or glyph. */
@@ -16,8 +18,12 @@ export function TermSymbol({ symbol, notation, color }) {
   if (notation === 'glyph' && symbol !== UNKNOWN_TERM)
     return <Icon name={GLYPH_ICONS[symbol]} size={22} color={color} />
   return (
-    <Text color={color} {...TEXT_PROPS_BY_NOTATION[notation]}>
+    <Text color={color} style={styles.text} {...TEXT_PROPS_BY_NOTATION[notation]}>
       {symbol}
     </Text>
   )
 }
+
+const styles = StyleSheet.create({
+  text: { maxWidth: '100%', textAlign: 'center' },
+})

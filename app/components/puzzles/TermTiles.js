@@ -61,7 +61,7 @@ const useStyles = createStylesHook(colors => ({
     borderRadius: 8,
     backgroundColor: colors.background,
   },
-  numberTile: { flexGrow: 1, minWidth: 36, minHeight: 58, paddingHorizontal: 3 },
+  numberTile: { flexGrow: 1, minWidth: 36, maxWidth: '100%', minHeight: 58, paddingHorizontal: 3 },
   codeTile: { flex: 1, minHeight: 38 },
   unknown: { borderStyle: 'dashed', borderColor: colors.primary, backgroundColor: colors.surface },
   revealed: { borderColor: colors.success },

@@ -11,7 +11,7 @@ export const TipTiers = observer(function TipTiers() {
 
   function getStatusText(productId) {
     if (isLoading) return 'Getting the price…'
-    if (productId === activeProductId) return 'Waiting for the store…'
+    if (productId === activeProductId) return 'In progress…'
     return pendingProductIds.includes(productId) ? 'Awaiting approval' : null
   }
 

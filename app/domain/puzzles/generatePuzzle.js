@@ -10,7 +10,7 @@ export const PUZZLE_KINDS = ['sequence', 'pattern', 'missing']
 
 const UUID_BYTE_COUNT = 16
 
-/** A rotation has one continuation, but a number rule can fit a distractor by coincidence. */
+/** A rotation has one continuation, but a number rule can fit a numeric distractor by coincidence. */
 function isAmbiguous({ notation, prompt, distractors }) {
   if (notation === 'word' || notation === 'glyph') return false
   return distractors.some(distractor => findNumberRules(fillUnknownTerm(prompt, distractor).map(Number)).length > 0)
