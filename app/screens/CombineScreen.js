@@ -30,7 +30,7 @@ const IngredientField = observer(function IngredientField({ combine }) {
   return (
     <View style={styles.field}>
       <SearchField
-        label='Add an item'
+        label='Add item'
         value={combine.query}
         onChangeText={combine.setQuery}
         enterKeyHint='done'

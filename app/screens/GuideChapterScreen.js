@@ -41,6 +41,11 @@ export const GuideChapterScreen = observer(function GuideChapterScreen({ route, 
     [],
   )
 
+  // `initialScrollIndex` uses estimated heights for the rows above it, so it can miss once they are measured.
+  function alignInitialRow() {
+    if (initialRowIndex > 0) listRef.current?.scrollToIndex({ index: initialRowIndex, animated: false })
+  }
+
   const nextChapter = getNextChapter(chapterId)
   const footer = nextChapter && (
     <View style={styles.footer}>
@@ -59,6 +64,7 @@ export const GuideChapterScreen = observer(function GuideChapterScreen({ route, 
         rows={rows}
         renderItem={renderRow}
         initialScrollIndex={initialRowIndex}
+        onLoad={alignInitialRow}
         maintainVisibleContentPosition={MAINTAIN_POSITION}
         ListFooterComponent={footer}
       />

@@ -79,5 +79,5 @@ const useStyles = createStylesHook(colors => ({
     borderRadius: RADII.control,
     backgroundColor: colors.surface,
   },
-  name: { flexShrink: 1 },
+  name: { flexShrink: 1, minWidth: 0 },
 }))

@@ -65,5 +65,5 @@ const useStyles = createStylesHook(colors => ({
   link: { flexDirection: 'row', alignItems: 'center', gap: SPACING.card, paddingVertical: SPACING.gap },
   inset: { marginLeft: SPACING.screen, marginRight: SPACING.gap },
   divided: { borderTopWidth: 1, borderTopColor: colors.divider },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
 }))

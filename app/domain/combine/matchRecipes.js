@@ -23,13 +23,14 @@ function createMatch(catalog, recipe, heldOptionIds, missingItemId) {
   return { recipe, optionIds, missingInputs, margin: getMargin(catalog, recipe, optionIds) }
 }
 
-function sortCheapestFirst(catalog, itemIds) {
-  return sortByKeys(removeDuplicates(itemIds), itemId => [getStackValue(catalog, { itemId, qty: 1 })])
-}
-
-/** Returns, for each of `inputs`, the first of `itemIds` that it accepts, or undefined. */
-function selectHeldOptionIds(inputs, itemIds) {
-  return inputs.map(ingredient => itemIds.find(itemId => acceptsItem(ingredient, itemId)))
+/** Returns, for each of `inputs`, its cheapest option in the Set `heldIds`, or undefined. */
+function selectHeldOptionIds(catalog, inputs, heldIds) {
+  const getValue = itemId => getStackValue(catalog, { itemId, qty: 1 })
+  const selectCheaperId = (bestId, itemId) => (getValue(itemId) < getValue(bestId) ? itemId : bestId)
+  return inputs.map(ingredient => {
+    const optionIds = getOptionIds(ingredient).filter(itemId => heldIds.has(itemId))
+    return optionIds.length > 0 ? optionIds.reduce(selectCheaperId) : undefined
+  })
 }
 
 /**
@@ -53,12 +54,12 @@ function assignItemsToInputs(inputs, itemIds, assignedIds = inputs.map(() => und
  * `missingInputs`) come first, then those that lack one input, and so on; within each, the best margin is first.
  */
 export function matchRecipesTakingAll(catalog, itemIds) {
-  const sortedIds = sortCheapestFirst(catalog, itemIds)
-  const matches = getConsumingRecipes(catalog, sortedIds[0]).flatMap(recipe => {
-    const assignedIds = assignItemsToInputs(recipe.inputs, sortedIds)
+  const distinctIds = removeDuplicates(itemIds)
+  const matches = getConsumingRecipes(catalog, distinctIds[0]).flatMap(recipe => {
+    const assignedIds = assignItemsToInputs(recipe.inputs, distinctIds)
     if (!assignedIds) return []
     // A recipe can repeat an ingredient, so an item may also fill an unassigned input.
-    const repeatedIds = selectHeldOptionIds(recipe.inputs, sortedIds)
+    const repeatedIds = selectHeldOptionIds(catalog, recipe.inputs, new Set(itemIds))
     const heldOptionIds = assignedIds.map((itemId, index) => itemId ?? repeatedIds[index])
     return [createMatch(catalog, recipe, heldOptionIds)]
   })
@@ -82,10 +83,10 @@ export function listMissingItemIds(match) {
  * `distantMatches` lack two. An any-of is priced by its cheapest held option.
  */
 export function matchHeldItems(catalog, heldItemIds) {
-  const sortedIds = sortCheapestFirst(catalog, heldItemIds)
-  const recipes = removeDuplicates(sortedIds.flatMap(itemId => getConsumingRecipes(catalog, itemId)))
+  const heldIds = new Set(heldItemIds)
+  const recipes = removeDuplicates(heldItemIds.flatMap(itemId => getConsumingRecipes(catalog, itemId)))
   const matches = recipes.map(recipe => {
-    const heldOptionIds = selectHeldOptionIds(recipe.inputs, sortedIds)
+    const heldOptionIds = selectHeldOptionIds(catalog, recipe.inputs, heldIds)
     const missingIngredients = recipe.inputs.filter((_, index) => !heldOptionIds[index])
     return createMatch(catalog, recipe, heldOptionIds, findSharedOptionId(missingIngredients))
   })

@@ -1,5 +1,6 @@
 import { getConsumingRecipes } from '../catalog/catalog'
-import { groupByKeys, sortByKeys } from '../collections'
+import { groupByKeys } from '../collections'
+import { selectHighest } from '../profit/selectHighest'
 import { matchItems } from '../search/searchItems'
 import { listMissingItemIds } from './matchRecipes'
 
@@ -13,14 +14,13 @@ export function isIngredient(catalog, itemId) {
 /** Returns the ids of the common items that the most recipes take. */
 export function suggestFirstItemIds(catalog) {
   const commonIds = catalog.items.filter(item => item.availability === 'common').map(item => item.id)
-  return sortByKeys(commonIds, itemId => [-getConsumingRecipes(catalog, itemId).length]).slice(0, SUGGESTION_COUNT)
+  return selectHighest(commonIds, SUGGESTION_COUNT, itemId => getConsumingRecipes(catalog, itemId).length)
 }
 
 /** Returns the ids of the items that the most `partialMatches` lack or, without any, the most `distantMatches`. */
 export function suggestNextItemIds({ partialMatches, distantMatches }) {
   const matchesByItemId = groupByKeys(partialMatches.length > 0 ? partialMatches : distantMatches, listMissingItemIds)
-  const itemIds = [...matchesByItemId.keys()]
-  return sortByKeys(itemIds, itemId => [-matchesByItemId.get(itemId).length]).slice(0, SUGGESTION_COUNT)
+  return selectHighest(matchesByItemId.keys(), SUGGESTION_COUNT, itemId => matchesByItemId.get(itemId).length)
 }
 
 /** Returns the result of `matchItems` among the items that some recipe takes. */

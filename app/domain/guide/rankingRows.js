@@ -2,11 +2,6 @@ import { rankByProfit, rankDishesByValue, rankMultipliers, rankNaniteRoutes, ran
 import { formatUnits } from '../text/format'
 
 const COLLAPSED_ENTRY_COUNT = 5
-/** A longer ranking would bury the rest of its chapter. */
-const MAX_ENTRY_COUNT = 20
-
-const isCommon = entry => !entry.needsRareItem
-const isRare = entry => entry.needsRareItem
 
 /** The rankings that a guide block can name. `scoreLabel` follows the score, which is in units. */
 export const RANKINGS = {
@@ -18,17 +13,17 @@ export const RANKINGS = {
   multipliers: { listEntries: rankMultipliers, scoreLabel: 'gained per batch' },
   rareFinds: { listEntries: rankRareFinds, scoreLabel: 'gained on each find' },
   commonNaniteRoutes: {
-    listEntries: catalog => rankNaniteRoutes(catalog).filter(isCommon),
+    listEntries: catalog => rankNaniteRoutes(catalog, { needsRareItem: false }),
     scoreLabel: 'given up per nanite',
   },
   rareNaniteRoutes: {
-    listEntries: catalog => rankNaniteRoutes(catalog).filter(isRare),
+    listEntries: catalog => rankNaniteRoutes(catalog, { needsRareItem: true }),
     scoreLabel: 'given up per nanite',
   },
   craftingProfit: { listEntries: catalog => rankByProfit(catalog, { station: 'crafting' }), scoreLabel: 'gained' },
   cookingProfit: { listEntries: catalog => rankByProfit(catalog, { station: 'cooking' }), scoreLabel: 'gained' },
-  commonDishes: { listEntries: catalog => rankDishesByValue(catalog).filter(isCommon), scoreLabel: 'each' },
-  rareDishes: { listEntries: catalog => rankDishesByValue(catalog).filter(isRare), scoreLabel: 'each' },
+  commonDishes: { listEntries: catalog => rankDishesByValue(catalog, { needsRareItem: false }), scoreLabel: 'each' },
+  rareDishes: { listEntries: catalog => rankDishesByValue(catalog, { needsRareItem: true }), scoreLabel: 'each' },
 }
 
 /**
@@ -37,7 +32,7 @@ export const RANKINGS = {
  */
 export function buildRankingRows(catalog, rankingId, { refinerSize, expandedRankingIds }) {
   const { listEntries, scoreLabel, isHourly } = RANKINGS[rankingId]
-  const entries = listEntries(catalog, refinerSize).slice(0, MAX_ENTRY_COUNT)
+  const entries = listEntries(catalog, refinerSize)
   // "Show more" never replaces a single entry.
   const isCollapsed = !expandedRankingIds.includes(rankingId) && entries.length > COLLAPSED_ENTRY_COUNT + 1
   const visibleEntries = isCollapsed ? entries.slice(0, COLLAPSED_ENTRY_COUNT) : entries

@@ -1,13 +1,15 @@
 import { getDefaultRecipe, getProducingRecipes } from '../catalog/catalog'
 import { getDefaultOptionId, getOptionIds, requiresOwnOutput, selectOptionId } from '../catalog/ingredients'
 import { getInputValue, getMargin } from '../catalog/values'
-import { groupByKeys, sortByKeys } from '../collections'
+import { sortByKeys } from '../collections'
+import { selectHighest } from './selectHighest'
 
 // A ranking is a list of entries, best first. An entry is `{ recipe, optionIds, margin, marginPerHour, score }`:
 // - `optionIds[index]` is the item that prices `recipe.inputs[index]`.
 // - `margin` is the value in units that one batch adds. `marginPerHour` is null outside the refiner.
 // - `score` is the figure that orders the ranking.
 
+const MAX_ENTRY_COUNT = 20
 const SECONDS_PER_HOUR = 3600
 const NANITE_ITEM_ID = 'nanite-cluster'
 
@@ -43,11 +45,14 @@ function involvesItem(recipe, itemId) {
   return recipe.output.itemId === itemId || recipe.inputs.some(ingredient => getOptionIds(ingredient).includes(itemId))
 }
 
-/** Orders `entries` by descending `score`, and keeps the best positive one for each `getKey(entry)`. */
+/** Returns up to `MAX_ENTRY_COUNT` entries by descending positive `score`, only the best for each `getKey(entry)`. */
 function selectBestEntries(entries, getKey = entry => entry.recipe.output.itemId) {
-  const positiveEntries = entries.filter(entry => entry.score > 0)
-  const sortedEntries = sortByKeys(positiveEntries, entry => [-entry.score])
-  return [...groupByKeys(sortedEntries, entry => [getKey(entry)]).values()].map(([bestEntry]) => bestEntry)
+  const bestEntriesByKey = new Map()
+  for (const entry of entries) {
+    const key = getKey(entry)
+    if (entry.score > (bestEntriesByKey.get(key)?.score ?? 0)) bestEntriesByKey.set(key, entry)
+  }
+  return selectHighest(bestEntriesByKey.values(), MAX_ENTRY_COUNT, entry => entry.score)
 }
 
 function priceObtainableRecipes(catalog, recipes, heldItemIds = []) {
@@ -80,8 +85,8 @@ export function rankMultipliers(catalog) {
   return selectBestEntries(priceObtainableRecipes(catalog, recipes).map(entry => ({ ...entry, score: entry.margin })))
 }
 
-function findRareInputIndex(catalog, entry) {
-  return entry.optionIds.findIndex(itemId => getAvailability(catalog, itemId) === 'rare')
+function isRare(catalog, itemId) {
+  return getAvailability(catalog, itemId) === 'rare'
 }
 
 /** Ranks the rare items that gain value in a refiner, by margin per rare item. Each entry has its `rareItemId`. */
@@ -90,30 +95,26 @@ export function rankRareFinds(catalog) {
     .filter(recipe => recipe.station === 'refiner')
     .flatMap(recipe => {
       const entry = priceRecipe(catalog, recipe)
-      const index = findRareInputIndex(catalog, entry)
+      const index = entry.optionIds.findIndex(itemId => isRare(catalog, itemId))
       if (index === -1) return []
       return [{ ...entry, rareItemId: entry.optionIds[index], score: entry.margin / recipe.inputs[index].qty }]
     })
   return selectBestEntries(entries, entry => entry.rareItemId)
 }
 
-/** Ranks the recipes for nanites by units given up per nanite, cheapest first. Each entry has `needsRareItem`. */
-export function rankNaniteRoutes(catalog) {
-  const entries = getProducingRecipes(catalog, NANITE_ITEM_ID).map(recipe => {
-    const entry = priceRecipe(catalog, recipe)
-    const needsRareItem = findRareInputIndex(catalog, entry) !== -1
-    return { ...entry, needsRareItem, score: getInputValue(catalog, recipe) / recipe.output.qty }
-  })
+/** Ranks the recipes for nanites with a rare input, or with none, by units given up per nanite, cheapest first. */
+export function rankNaniteRoutes(catalog, { needsRareItem }) {
+  const entries = getProducingRecipes(catalog, NANITE_ITEM_ID)
+    .map(recipe => ({ ...priceRecipe(catalog, recipe), score: getInputValue(catalog, recipe) / recipe.output.qty }))
+    .filter(entry => entry.optionIds.some(itemId => isRare(catalog, itemId)) === needsRareItem)
   return sortByKeys(entries, entry => [entry.score])
 }
 
-/** Ranks the default recipes of dishes by the value of one dish. Each entry has `needsRareItem`, at any depth. */
-export function rankDishesByValue(catalog) {
-  const entries = catalog.items.flatMap(item => {
-    const recipe = getDefaultRecipe(catalog, item.id)
-    if (recipe?.station !== 'cooking') return []
-    const needsRareItem = !isMadeFromCommonItems(catalog, item.id)
-    return [{ ...priceRecipe(catalog, recipe), needsRareItem, score: item.baseValue }]
-  })
+/** Ranks the default recipes of the dishes that need a rare item at some depth, or that need none, by dish value. */
+export function rankDishesByValue(catalog, { needsRareItem }) {
+  const entries = catalog.items
+    .filter(item => catalog.recipesById.get(item.defaultRecipeId)?.station === 'cooking')
+    .filter(item => isMadeFromCommonItems(catalog, item.id) !== needsRareItem)
+    .map(item => ({ ...priceRecipe(catalog, getDefaultRecipe(catalog, item.id)), score: item.baseValue }))
   return selectBestEntries(entries)
 }

@@ -1,6 +1,6 @@
 import { openMorePage, tapByRole } from '../../preview/touch.mjs'
 
-const getField = page => page.getByRole('searchbox', { name: 'Add an item' })
+const getField = page => page.getByRole('searchbox', { name: 'Add item' })
 const combineOpenItem = page => tapByRole(page, 'button', 'Combine with…')
 
 async function enterQuery(page, query) {

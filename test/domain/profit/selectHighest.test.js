@@ -1,0 +1,14 @@
+import * as fc from 'fast-check'
+
+import { sortByKeys } from '../../../app/domain/collections'
+import { selectHighest } from '../../../app/domain/profit/selectHighest'
+
+test('equals the start of a stable descending sort', () => {
+  fc.assert(
+    fc.property(fc.array(fc.nat(5)), fc.nat(8), (scores, count) => {
+      const indexes = [...scores.keys()]
+      const expectedIndexes = sortByKeys(indexes, index => [-scores[index]]).slice(0, count)
+      expect(selectHighest(indexes, count, index => scores[index])).toEqual(expectedIndexes)
+    }),
+  )
+})
