@@ -37,8 +37,8 @@ function createSteps(production, batchCount, startingQty) {
  */
 export function buildPlan(catalog, { targets, choices = {}, heldQuantities = {} }) {
   const graph = buildProductionGraph(catalog, targets, choices)
-  const getHeldQty = itemId => heldQuantities[itemId] ?? 0
-  const unusedHeld = new ItemCounter(graph.sortedItemIds.map(itemId => ({ itemId, qty: getHeldQty(itemId) })))
+  const heldStacks = Object.entries(heldQuantities).map(([itemId, qty]) => ({ itemId, qty }))
+  const unusedHeld = new ItemCounter(heldStacks)
   const demand = new ItemCounter(targets)
   const cycleDemand = new ItemCounter()
   const materials = new ItemCounter()
@@ -78,8 +78,8 @@ export function buildPlan(catalog, { targets, choices = {}, heldQuantities = {} 
     steps: stepGroups.reverse().flat(),
     leftovers: leftovers.listStacks(),
     demand: demand.listStacks(),
-    held: graph.sortedItemIds
-      .map(itemId => ({ itemId, qty: getHeldQty(itemId) - unusedHeld.get(itemId) }))
+    held: heldStacks
+      .map(({ itemId, qty }) => ({ itemId, qty: qty - unusedHeld.get(itemId) }))
       .filter(stack => stack.qty > 0),
     startingStock: startingStock.listStacks(),
     graph,

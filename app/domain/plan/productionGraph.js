@@ -4,13 +4,14 @@ import { createProduction, selectRecipe } from './production'
 const AVAILABILITY_ORDER = ['common', 'rare', 'none']
 
 /** Returns a Map from each item that the targets depend on to its production, or to null if it is gathered. */
-function resolveProductions(catalog, targetsByItemId, choices) {
+function resolveProductions(catalog, targetsByItemId, choicesByItemId) {
   const productions = new Map()
 
   function visitItem(itemId) {
     if (productions.has(itemId)) return
-    const recipe = selectRecipe(catalog, itemId, targetsByItemId.get(itemId), choices[itemId])
-    const production = recipe && createProduction(recipe, choices[itemId]?.optionIds)
+    const choice = choicesByItemId.get(itemId)
+    const recipe = selectRecipe(catalog, itemId, targetsByItemId.get(itemId), choice)
+    const production = recipe && createProduction(recipe, choice?.optionIds)
     const isMade = production?.netYield > 0
     productions.set(itemId, isMade ? production : null)
     if (isMade) production.inputs.forEach(input => visitItem(input.itemId))
@@ -58,7 +59,8 @@ function sortTopologically(productions, gatheredInputs) {
  */
 export function buildProductionGraph(catalog, targets, choices) {
   const targetsByItemId = new Map(targets.map(target => [target.itemId, target]))
-  const productions = resolveProductions(catalog, targetsByItemId, choices)
+  const choicesByItemId = new Map(Object.entries(choices))
+  const productions = resolveProductions(catalog, targetsByItemId, choicesByItemId)
   const gatheredInputs = new Set()
 
   // Prefers an item that the player did not ask to make, then the item that is easiest to gather.
@@ -66,7 +68,7 @@ export function buildProductionGraph(catalog, targets, choices) {
     const { availability, defaultRecipeId } = catalog.itemsById.get(itemId)
     return [
       targetsByItemId.has(itemId),
-      itemId in choices,
+      choicesByItemId.has(itemId),
       AVAILABILITY_ORDER.indexOf(availability),
       defaultRecipeId !== null,
     ]
