@@ -92,6 +92,14 @@ describe('cookbook answer', () => {
     expect(screen.getByDisplayValue('5')).toBeVisible()
   })
 
+  test('"Add to plan" adds the quantity in the question', async () => {
+    await renderAsk(QUESTION)
+
+    await pressButton('Add to plan')
+
+    expect(screen.getByText(/^Added 5 Warp Cell/)).toBeVisible()
+  })
+
   test('an item link opens its Item Page', async () => {
     await renderAsk(QUESTION)
 

@@ -1,7 +1,8 @@
 import { observer } from 'mobx-react-lite'
 import { useRef } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, TextInput, View } from 'react-native'
 
+import { useLayout } from '../../context/LayoutContext'
 import { useStores } from '../../context/StoreContext'
 import { MAX_QUESTION_LENGTH } from '../../domain/question/parseQuestion'
 import { formatNumber } from '../../domain/text/format'
@@ -12,10 +13,15 @@ import { TextField } from '../core/TextField'
 
 const MIN_COUNTED_LENGTH = 250
 
+function renderInput(inputProps) {
+  return <TextInput {...inputProps} style={[inputProps.style, styles.input]} />
+}
+
 /** The field has no `maxLength`, which would silently cut pasted text. */
 export const QuestionField = observer(function QuestionField({ autoFocus, onAsk }) {
   const { ask } = useStores()
   const { draft, question, isQuestionTooLong } = ask
+  const { isLargeText } = useLayout()
   const inputRef = useRef(null)
   const showsClearButton = isQuestionTooLong || question === ask.answer?.question
 
@@ -34,11 +40,15 @@ export const QuestionField = observer(function QuestionField({ autoFocus, onAsk 
         ref={inputRef}
         icon='chat-question-outline'
         label='Your question'
-        placeholder='Your question'
+        placeholder={isLargeText ? 'Ask' : 'Ask about any item'}
         value={draft}
         onChangeText={ask.setDraft}
         onSubmitEditing={submitQuestion}
-        submitBehavior='submit'
+        multiline
+        render={renderInput}
+        submitBehavior='blurAndSubmit'
+        // The earlier name of `submitBehavior`, which React Native Web still reads.
+        blurOnSubmit
         enterKeyHint='send'
         autoFocus={autoFocus}
         autoComplete='off'
@@ -78,6 +88,8 @@ export const QuestionField = observer(function QuestionField({ autoFocus, onAsk 
 
 const styles = StyleSheet.create({
   container: { gap: SPACING.tight },
+  // Longer text scrolls inside the field, so the error and the counter stay in view.
+  input: { maxHeight: 160, paddingTop: 14, paddingBottom: 14 },
   button: { margin: 4 },
   counter: { textAlign: 'right' },
 })

@@ -1,7 +1,5 @@
 import { getDefaultRecipe, getProducingRecipes } from '../catalog/catalog'
 import { sortByKeys } from '../collections'
-import { buildPlan } from '../plan/buildPlan'
-import { formatList } from '../text/format'
 import { formatItemLink } from '../text/itemLinks'
 import {
   countBatchesForInput,
@@ -12,7 +10,7 @@ import {
   getInputQuantity,
 } from './batches'
 import { narrowToEquipment } from './equipment'
-import { createMakeAnswer } from './makeAnswer'
+import { createIndirectAnswer } from './indirectAnswer'
 import { formatInstruction, formatStack, joinSentences } from './phrases'
 import { findRefiningChain, scaleChain } from './refiningChain'
 
@@ -54,26 +52,6 @@ function createChainAnswer(chain, { itemIds: [itemId, sourceId], quantity, ingre
     ),
     citations: chain.map((recipe, index) => createCitation(recipe, batchCounts[index])),
   }
-}
-
-/** No recipe takes the ingredients, but the item's plan may need them at an earlier step. */
-function createIndirectAnswer(catalog, parsedQuestion) {
-  const [itemId, ...ingredientIds] = parsedQuestion.itemIds
-  const answer = { ...createMakeAnswer(catalog, parsedQuestion), isFromRecipes: false }
-  const demand = answer.planTarget ? buildPlan(catalog, { targets: [answer.planTarget] }).demand : []
-  const stacks = demand.filter(stack => ingredientIds.includes(stack.itemId))
-  if (stacks.length === 0) {
-    const ingredientList = formatList(ingredientIds.map(formatItemLink), 'or')
-    return {
-      ...answer,
-      text: `No recipe makes ${formatItemLink(itemId)} directly from ${ingredientList}. ${answer.text}`,
-    }
-  }
-
-  const [{ recipeId, batchCount }] = answer.citations
-  const instruction = formatInstruction(catalog, catalog.recipesById.get(recipeId), batchCount)
-  const stackList = formatList(stacks.map(stack => formatStack(stack.itemId, stack.qty)))
-  return { ...answer, text: `${instruction} Making those ingredients takes ${stackList} in all.` }
 }
 
 /** Answers "how do I make X from Y". `itemIds` is X, then the ingredients. */

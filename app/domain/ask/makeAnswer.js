@@ -1,4 +1,4 @@
-import { getProducingRecipes } from '../catalog/catalog'
+import { getDefaultRecipe, getProducingRecipes } from '../catalog/catalog'
 import { requiresOwnOutput } from '../catalog/ingredients'
 import { getStackValue } from '../catalog/values'
 import { buildPlan } from '../plan/buildPlan'
@@ -7,6 +7,8 @@ import { formatItemLink } from '../text/itemLinks'
 import { countBatchesForOutput, createCitation, formatBatchSummary } from './batches'
 import { narrowToEquipment } from './equipment'
 import { formatDefinition, formatInstruction, formatStack, joinSentences, lowerFirstLetter } from './phrases'
+import { findSingleInputRecipe } from './refiningChain'
+import { createUsesAnswer } from './usesAnswer'
 
 const MAX_LISTED_MATERIAL_COUNT = 5
 
@@ -29,6 +31,11 @@ function formatMaterials(catalog, planTarget) {
 }
 
 function formatClosingSentence(catalog, recipes, output) {
+  // For a gathered item, "refine carbon" can mean either direction.
+  const onwardRecipe = !getDefaultRecipe(catalog, output.itemId) && findSingleInputRecipe(catalog, output.itemId)
+  if (onwardRecipe) {
+    return `Refining ${formatItemLink(output.itemId)} itself gives ${formatItemLink(onwardRecipe.output.itemId)}.`
+  }
   if (recipes.length === 2) return 'There is one other recipe for it.'
   if (recipes.length > 2) return `There are ${formatCount(recipes.length - 1, 'other recipe')} for it.`
   return `That is worth ${formatUnits(getStackValue(catalog, output))}.`
@@ -43,6 +50,8 @@ export function createMakeAnswer(catalog, parsedQuestion) {
   const [recipe] = recipes
   const asksForStation = Boolean(station) && recipe?.station === station
   if (!item.defaultRecipeId && !asksForStation) return createGatherAnswer(catalog, item, quantity)
+  // Only Copper makes Copper, so "refine 500 copper" asks what it turns into.
+  if (requiresOwnOutput(recipe)) return createUsesAnswer(catalog, parsedQuestion)
 
   const batchCount = countBatchesForOutput(recipe, quantity)
   const output = { itemId: item.id, qty: recipe.output.qty * batchCount }

@@ -12,11 +12,14 @@ const NANITE_ITEM_ID = 'nanite-cluster'
 /** An item with more products than this gets a list of them before any one recipe. */
 const MAX_PRODUCT_COUNT_FOR_INSTRUCTION = 4
 
-/** Returns the best recipe for each product. Those that process one item alone are first, and mission items are last. */
-function selectRecipePerProduct(catalog, recipes) {
-  const sortedRecipes = sortByKeys(recipes, recipe => [
+/** Returns the best recipe for each product. Single-input recipes are first, then multipliers. Mission items are last. */
+function selectRecipePerProduct(catalog, recipes, itemId) {
+  // One recipe turns Wild Yeast into Wild Yeast.
+  const usefulRecipes = recipes.filter(recipe => recipe.inputs.length > 1 || recipe.output.itemId !== itemId)
+  const sortedRecipes = sortByKeys(usefulRecipes, recipe => [
     catalog.itemsById.get(recipe.output.itemId).group === MISSION_GROUP_ID,
-    recipe.station === 'crafting' || recipe.inputs.length > 1 || requiresOwnOutput(recipe),
+    recipe.station === 'crafting' || recipe.inputs.length > 1,
+    !requiresOwnOutput(recipe),
   ])
   return [...groupByKeys(sortedRecipes, recipe => [recipe.output.itemId]).values()].map(([recipe]) => recipe)
 }
@@ -57,7 +60,7 @@ export function createUsesAnswer(catalog, parsedQuestion) {
   }
 
   const { recipes: matchingRecipes, unsuitableMachine } = narrowToEquipment(allRecipes, parsedQuestion)
-  const recipes = selectRecipePerProduct(catalog, matchingRecipes)
+  const recipes = selectRecipePerProduct(catalog, matchingRecipes, itemId)
   return {
     text: joinSentences(
       unsuitableMachine && `No recipe takes ${formatItemLink(itemId)} in ${unsuitableMachine}.`,

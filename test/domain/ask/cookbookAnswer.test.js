@@ -58,6 +58,18 @@ describe('make', () => {
     expect(getText('make', ['copper'])).not.toContain('You can also')
   })
 
+  test('reads "refine" as a use of an item that only makes itself', () => {
+    expect(getText('make', ['copper'], { quantity: 500, station: 'refiner' })).toMatch(
+      /^Refine 500 Copper into 250 Chromatic Metal/,
+    )
+  })
+
+  test('gives both directions of "refine" for a gathered item', () => {
+    expect(getText('make', ['carbon'], { station: 'refiner' })).toMatch(
+      /into 2 Carbon.* itself gives Condensed Carbon\.$/,
+    )
+  })
+
   test('uses a recipe that fits the named refiner', () => {
     expect(getText('make', ['chlorine'], { station: 'refiner', refinerSize: 1 })).toMatch(
       /^Refine 2 Salt into 1 Chlorine/,
@@ -118,6 +130,16 @@ describe('make from a named ingredient', () => {
     expect(getText('make', ['warp-cell', 'copper'], { quantity: 5 })).toContain('takes 250 Copper in all')
   })
 
+  test('scales to the quantity of an ingredient of an earlier step', () => {
+    expect(getText('make', ['warp-cell', 'copper'], { ingredientQuantity: 520 })).toMatch(
+      /^Craft 10 Warp Cell.* 500 Copper in all/,
+    )
+  })
+
+  test('refines the ingredient into a material that the item needs', () => {
+    expect(getText('make', ['antimatter', 'carbon'])).toContain('To start, refine 40 Carbon into 20 Condensed Carbon')
+  })
+
   test('says when the ingredient has no part in the item', () => {
     expect(getText('make', ['bread', 'uranium'])).toMatch(/^No recipe makes Bread directly from Uranium\. Put 1 Dough/)
   })
@@ -140,6 +162,10 @@ describe('use', () => {
 
   test('lists everyday products before mission items', () => {
     expect(getText('use', ['carbon'])).not.toContain('Pirate Map')
+  })
+
+  test('skips a recipe that changes nothing', () => {
+    expect(getText('use', ['wild-yeast'])).not.toContain('to make 1 Wild Yeast')
   })
 
   test('narrows the citations to the named station', () => {
