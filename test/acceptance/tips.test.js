@@ -8,11 +8,11 @@ test('check 12: a cancelled tip shows a toast, charges nothing and changes nothi
   await openMorePage('Settings', 'Tip')
   const initialTextByKey = new Map(services.storage.textByKey)
 
-  await pressButton('Small tip, £0.99')
+  await pressButton('Small tip, A spoonful, £0.99')
 
   expect(screen.getByText('Tip cancelled. Nothing was charged.')).toBeVisible()
   expect(services.tipStore.chargedProductIds).toEqual([])
   expect(services.storage.textByKey).toEqual(initialTextByKey)
   expect(screen.getByRole('heading', { name: 'Leave a tip' })).toBeVisible()
-  expect(screen.getByRole('button', { name: 'Small tip, £0.99' })).toBeEnabled()
+  expect(screen.getByRole('button', { name: 'Small tip, A spoonful, £0.99' })).toBeEnabled()
 })

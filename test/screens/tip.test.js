@@ -29,7 +29,7 @@ test('shows the prices of a slow store when they arrive', async () => {
 
   await advanceTime(FAKE_TIP_DELAY_MS)
 
-  expect(screen.getByRole('button', { name: 'Large tip, £7.99' })).toBeEnabled()
+  expect(screen.getByRole('button', { name: 'Large tip, The whole pot, £7.99' })).toBeEnabled()
 })
 
 test('Retry loads the tiers once the store is available', async () => {

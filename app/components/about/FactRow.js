@@ -3,10 +3,13 @@ import { StyleSheet, View } from 'react-native'
 import { SPACING } from '../../style/tokens'
 import { Text } from '../core/Text'
 
-/** A read-only row of a `MenuList`, with an optional `value` beside its title and `description` below it. */
+/**
+ * A read-only row of a `MenuList`, with an optional `value` beside its title and `description` below it. It is
+ * focusable so that a hardware keyboard can scroll a page that has no controls.
+ */
 export function FactRow({ title, value, description }) {
   return (
-    <View accessible style={styles.row}>
+    <View accessible tabIndex={0} style={styles.row}>
       <Text style={styles.text}>{title}</Text>
       {value && (
         <Text color='textSecondary' style={styles.text}>

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native'
 
+import { useLayout } from '../../context/LayoutContext'
 import { SPACING } from '../../style/tokens'
 import { Icon } from '../core/Icon'
 import { Text } from '../core/Text'
@@ -9,11 +10,12 @@ export const OBSERVATORY = { icon: 'telescope', title: 'Observatory' }
 
 /** Names the building in the game that has codes in `notation`. */
 export function CodeSource({ notation }) {
+  const { isLargeText } = useLayout()
   const { icon, title } = notation === 'number' ? TOWER : OBSERVATORY
 
   return (
     <View style={styles.row}>
-      <Icon name={icon} color='primary' />
+      {!isLargeText && <Icon name={icon} color='primary' />}
       <Text variant='captionBold' color='primary' style={styles.title}>
         {title}
       </Text>
@@ -22,12 +24,6 @@ export function CodeSource({ notation }) {
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'center',
-    columnGap: SPACING.tight,
-  },
-  title: { maxWidth: '100%', textAlign: 'center' },
+  row: { flexDirection: 'row', justifyContent: 'center', alignItems: 'center', gap: SPACING.tight },
+  title: { flexShrink: 1, textAlign: 'center' },
 })

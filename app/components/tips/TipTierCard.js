@@ -13,10 +13,11 @@ export function TipTierCard({ tier, statusText, isBusy, disabled, onPress }) {
   const styles = useStyles()
   const colors = useColors()
   const { isLargeText } = useLayout()
+  const caption = statusText ?? tier.description
 
   return (
     <Card
-      aria-label={[tier.title, tier.displayPrice, statusText].filter(Boolean).join(', ')}
+      aria-label={[tier.title, caption, tier.displayPrice].filter(Boolean).join(', ')}
       aria-busy={isBusy}
       disabled={disabled}
       onPress={onPress}
@@ -28,7 +29,7 @@ export function TipTierCard({ tier, statusText, isBusy, disabled, onPress }) {
       <View style={!isLargeText && styles.texts}>
         <Text variant='bodyBold'>{tier.title}</Text>
         <Text variant='caption' color='textSecondary'>
-          {statusText ?? tier.description}
+          {caption}
         </Text>
       </View>
       <View aria-hidden style={[styles.price, !isBusy && styles.filledPrice]}>
