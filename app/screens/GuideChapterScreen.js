@@ -41,9 +41,12 @@ export const GuideChapterScreen = observer(function GuideChapterScreen({ route, 
     [],
   )
 
-  // `initialScrollIndex` uses estimated heights for the rows above it, so it can miss once they are measured.
-  function alignInitialRow() {
-    if (initialRowIndex > 0) listRef.current?.scrollToIndex({ index: initialRowIndex, animated: false })
+  // `initialScrollIndex` estimates the heights of the rows above it, and can miss. `scrollToIndex` measures those
+  // rows, after which the offset of the row is exact.
+  async function alignInitialRow() {
+    if (!initialRowIndex) return
+    await listRef.current?.scrollToIndex({ index: initialRowIndex, animated: false })
+    listRef.current?.scrollToOffset({ offset: listRef.current.getLayout(initialRowIndex).y, animated: false })
   }
 
   const nextChapter = getNextChapter(chapterId)
