@@ -17,18 +17,21 @@ export function sortByKeys(values, getKeys) {
 /** Returns a Map from each key in `getKeys(value)` to the values with that key, once each and in order. */
 export function groupByKeys(values, getKeys) {
   const valuesByKey = new Map()
-  for (const value of values) {
-    for (const key of getKeys(value)) {
+  // `forEach` allocates no iterator results. This loop runs over the whole dataset at start-up.
+  values.forEach(value => {
+    getKeys(value).forEach(key => {
       const group = valuesByKey.get(key)
       if (!group) valuesByKey.set(key, [value])
       else if (group[group.length - 1] !== value) group.push(value)
-    }
-  }
+    })
+  })
   return valuesByKey
 }
 
 export function indexById(records) {
-  return new Map(records.map(record => [record.id, record]))
+  const recordsById = new Map()
+  records.forEach(record => recordsById.set(record.id, record))
+  return recordsById
 }
 
 export function removeDuplicates(values) {
@@ -38,4 +41,18 @@ export function removeDuplicates(values) {
 /** Returns `values` without `value` if it is present, otherwise with `value` appended. */
 export function toggleValue(values, value) {
   return values.includes(value) ? values.filter(other => other !== value) : [...values, value]
+}
+
+/** Returns the `count` values with the highest `getScore(value)`, highest first, in linear time. Ties keep their order. */
+export function selectHighest(values, count, getScore) {
+  const selected = []
+  for (const value of values) {
+    const score = getScore(value)
+    let index = selected.length
+    while (index > 0 && selected[index - 1].score < score) index--
+    if (index === count) continue
+    selected.splice(index, 0, { value, score })
+    if (selected.length > count) selected.pop()
+  }
+  return selected.map(entry => entry.value)
 }

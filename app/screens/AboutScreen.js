@@ -3,7 +3,7 @@ import { Fragment } from 'react'
 
 import { CREDIT_SECTIONS } from '../components/about/credits'
 import { FactRow } from '../components/about/FactRow'
-import { MarkBanner } from '../components/about/MarkBanner'
+import { MarkBanner } from '../components/core/MarkBanner'
 import { Notice } from '../components/about/Notice'
 import { MenuList } from '../components/core/MenuList'
 import { ScrollScreen } from '../components/core/Screen'

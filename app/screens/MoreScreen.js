@@ -39,13 +39,7 @@ export function MoreScreen() {
           screenName='Settings'
           icon='cog-outline'
           title='Settings'
-          description='Item names, appearance, sync and tips'
-        />
-        <PageMenuRow
-          screenName='About'
-          icon='information-outline'
-          title='About'
-          description='Versions, privacy and credits'
+          description='Language, appearance, tip and about'
         />
       </MenuList>
     </ScrollScreen>

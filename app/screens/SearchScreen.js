@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react-lite'
-import { useLayoutEffect, useRef } from 'react'
+import { useDeferredValue, useLayoutEffect, useRef } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { EmptyState } from '../components/core/EmptyState'
@@ -12,12 +12,10 @@ import { SearchFilters } from '../components/search/SearchFilters'
 import { useLayout } from '../context/LayoutContext'
 import { useStores } from '../context/StoreContext'
 import { formatResultCounts } from '../domain/rows/rows'
-import { useAnnouncement } from '../hooks/useAnnouncement'
+import { ANNOUNCEMENT_DELAY_MS, useAnnouncement } from '../hooks/useAnnouncement'
 import { useLinkedQuery } from '../hooks/useLinkedQuery'
 import { SPACING } from '../style/tokens'
 
-/** Long enough that the screen reader does not interrupt typing. */
-const ANNOUNCEMENT_DELAY_MS = 800
 const NO_MATCH_TITLE = 'No items match'
 
 function NoMatches() {
@@ -48,22 +46,26 @@ const QueryField = observer(function QueryField() {
   )
 })
 
-const SearchResults = observer(function SearchResults() {
-  const { rows, query, station, groupId, expandItemList } = useStores().search
-  const listRef = useRef(null)
-  const isFiltered = Boolean(query || station || groupId)
+const LIST_HEADER = <SearchFilters />
 
-  useAnnouncement(isFiltered ? formatResultCounts(rows) || NO_MATCH_TITLE : null, ANNOUNCEMENT_DELAY_MS)
+const SearchResults = observer(function SearchResults() {
+  const { search } = useStores()
+  const listRef = useRef(null)
+  // The field or chip is drawn first. The list follows at once, in a render that the next keystroke can interrupt.
+  const rows = useDeferredValue(search.rows)
+  const criteriaText = useDeferredValue([search.query, search.station, search.groupId].join(''))
+
+  useAnnouncement(criteriaText ? formatResultCounts(rows) || NO_MATCH_TITLE : null, ANNOUNCEMENT_DELAY_MS)
   useLayoutEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false })
-  }, [query, station, groupId])
+  }, [criteriaText])
 
   return (
     <RowList
       listRef={listRef}
       rows={rows}
-      onShowAll={expandItemList}
-      ListHeaderComponent={<SearchFilters />}
+      onShowAll={search.expandItemList}
+      ListHeaderComponent={LIST_HEADER}
       ListEmptyComponent={NoMatches}
     />
   )

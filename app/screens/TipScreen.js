@@ -2,7 +2,7 @@ import { observer } from 'mobx-react-lite'
 import { useEffect } from 'react'
 import { StyleSheet } from 'react-native'
 
-import { MarkBanner } from '../components/about/MarkBanner'
+import { MarkBanner } from '../components/core/MarkBanner'
 import { EmptyState } from '../components/core/EmptyState'
 import { ScrollScreen } from '../components/core/Screen'
 import { Text } from '../components/core/Text'

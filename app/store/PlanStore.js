@@ -4,16 +4,20 @@ import * as v from 'valibot'
 import { buildPlan } from '../domain/plan/buildPlan'
 import { buildGatherRows, buildStepRows, buildTargetRows, buildTreeRows } from '../domain/plan/planRows'
 import * as planState from '../domain/plan/planState'
-import { MAX_QUANTITY, MIN_QUANTITY } from '../domain/quantity'
+import { MAX_HELD_QUANTITY, MAX_QUANTITY, MIN_QUANTITY } from '../domain/quantity'
 
-const quantitySchema = v.pipe(v.number(), v.integer(), v.minValue(MIN_QUANTITY), v.maxValue(MAX_QUANTITY))
+function createQuantitySchema(maxQuantity) {
+  return v.pipe(v.number(), v.integer(), v.minValue(MIN_QUANTITY), v.maxValue(maxQuantity))
+}
 
 const PLAN_RECORD = {
   key: 'plan',
   schema: v.object({
-    targets: v.array(v.object({ itemId: v.string(), qty: quantitySchema, recipeId: v.optional(v.string()) })),
+    targets: v.array(
+      v.object({ itemId: v.string(), qty: createQuantitySchema(MAX_QUANTITY), recipeId: v.optional(v.string()) }),
+    ),
     choices: v.record(v.string(), v.object({ recipeId: v.nullable(v.string()), optionIds: v.array(v.string()) })),
-    heldQuantities: v.record(v.string(), quantitySchema),
+    heldQuantities: v.record(v.string(), createQuantitySchema(MAX_HELD_QUANTITY)),
     checkedQuantities: v.record(v.string(), v.number()),
   }),
   defaultValue: planState.EMPTY_PLAN_STATE,

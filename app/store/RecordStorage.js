@@ -4,7 +4,8 @@ const envelopeSchema = v.object({ version: v.pipe(v.number(), v.integer(), v.min
 
 /**
  * A record definition is `{ key, schema, defaultValue, migrations }`. `migrations[0]` converts a version 1 value to
- * version 2, and so on, so appending a migration raises the version.
+ * version 2, and so on, so appending a migration raises the version. `isCache: true` marks a record that holds
+ * nothing of the player's, whose failed save is not reported.
  */
 function getCurrentVersion(definition) {
   return definition.migrations.length + 1
@@ -47,17 +48,17 @@ export class RecordStorage {
   /** Writes in call order. Resolves to true, or calls `onSaveError` and resolves to false. */
   save(definition, value) {
     const text = JSON.stringify({ version: getCurrentVersion(definition), value })
-    this.#lastWrite = this.#lastWrite.then(() => this.#writeText(definition.key, text))
+    this.#lastWrite = this.#lastWrite.then(() => this.#writeText(definition, text))
     return this.#lastWrite
   }
 
-  async #writeText(key, text) {
+  async #writeText({ key, isCache }, text) {
     try {
       if (this.#unreadableKeys.has(key)) await this.#backUpText(key)
       await this.#storage.setItem(key, text)
       return true
     } catch (error) {
-      this.#onSaveError(error)
+      if (!isCache) this.#onSaveError(error)
       return false
     }
   }

@@ -35,7 +35,7 @@ export class RootStore {
     this.pinSync = new PinSyncStore({ pins, pinSync: services.pinSync })
     this.listOrder = new ListOrderStore({ pins })
     this.search = new SearchStore({ catalog, settings, listOrder: this.listOrder })
-    this.ask = new AskStore({ catalog, records, settings, search: this.search, localModel: services.localModel })
+    this.ask = new AskStore({ records, search: this.search, localModel: services.localModel })
     this.plan = new PlanStore({ catalog, records })
     this.combine = new CombineStore({ catalog })
     this.puzzles = new PuzzleStore()

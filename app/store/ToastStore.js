@@ -18,7 +18,8 @@ export class ToastStore {
     this.current = { message, action }
   }
 
-  dismiss() {
-    this.current = null
+  /** Hides `toast`, unless a later one has replaced it. */
+  dismiss(toast = this.current) {
+    if (toast === this.current) this.current = null
   }
 }

@@ -14,6 +14,7 @@ const INDEX_VERSION_RECORD = {
   schema: v.nullable(v.string()),
   defaultValue: null,
   migrations: [],
+  isCache: true,
 }
 
 function yieldToEventLoop() {

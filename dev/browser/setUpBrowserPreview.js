@@ -3,7 +3,8 @@ import { emulateFontScale } from './emulateFontScale'
 // In the browser a covered screen has `display: none`. Its FlashList then measures 0 and mounts every row.
 const PREVIEW_STYLES = `
   [aria-hidden='true'][style*='display: none'] { display: flex !important; visibility: hidden; }
-  input { outline: none; }
+  input, textarea { outline: none; }
+  textarea { field-sizing: content; }
 `
 
 /**

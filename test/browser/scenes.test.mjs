@@ -1,25 +1,17 @@
-import axe from 'axe-core'
 import assert from 'node:assert/strict'
 import { after, before, describe, test } from 'node:test'
 
 import { startPreview } from '../../scripts/preview/startPreview.mjs'
 import { loadScenes, openScene } from '../../scripts/screenshots/loadScenes.mjs'
+import { listSeriousViolations } from '../support/axe.mjs'
 
 const preview = await startPreview()
 const scenes = await loadScenes()
 
 after(() => preview.stop())
 
-async function listSeriousViolations(page) {
-  await page.evaluate(axe.source)
-  const { violations } = await page.evaluate(() => window.axe.run({ resultTypes: ['violations'], preload: false }))
-  return violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .flatMap(({ id, nodes }) => nodes.map(node => `${id}: ${node.html}`))
-}
-
-for (const scene of scenes) {
-  describe(scene.name, () => {
+function describeScene(scene) {
+  describe(scene.name, { concurrency: 1 }, () => {
     const requestUrls = []
     const pageErrors = []
     let page
@@ -51,3 +43,5 @@ for (const scene of scenes) {
     })
   })
 }
+
+describe('screen states', { concurrency: 2 }, () => scenes.forEach(describeScene))

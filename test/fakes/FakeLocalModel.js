@@ -26,9 +26,9 @@ function createCannedText([bestRecipe, otherRecipe]) {
   return `Your best option is ${bestRecipe.text} [${bestRecipe.id}].${alternative}`
 }
 
-/** A `LocalModel` that behaves as `scenario` says. `failing` streams half of its text, then rejects. */
+/** A `LocalModel` that behaves as `scenario` says. After half of the text, `failing` rejects and `stalling` hangs. */
 export class FakeLocalModel {
-  static SCENARIOS = ['unavailable', 'streaming', 'hanging', 'refusing', 'failing', 'empty']
+  static SCENARIOS = ['unavailable', 'streaming', 'stalling', 'hanging', 'refusing', 'failing', 'empty']
 
   scenario = 'unavailable'
   /** The text to stream. If it is null, the fake quotes and cites the first two recipes. */
@@ -46,11 +46,12 @@ export class FakeLocalModel {
     if (scenario === 'empty') return ''
 
     const text = this.text ?? createCannedText(recipes)
-    const streamedLength = scenario === 'failing' ? text.length / 2 : text.length
+    const streamedLength = ['failing', 'stalling'].includes(scenario) ? text.length / 2 : text.length
     for (let offset = 0; offset < streamedLength; offset += CHUNK_LENGTH) {
       onText?.(text.slice(0, offset + CHUNK_LENGTH))
       await waitUnlessAborted(CHUNK_DELAY_MS, signal)
     }
+    if (scenario === 'stalling') await waitUnlessAborted(Infinity, signal)
     if (scenario === 'failing') throw new Error('answer: generation failed')
     return text
   }

@@ -11,7 +11,7 @@ jest.mock('expo-constants', () => ({
 
 beforeEach(async () => {
   await renderApp({ dataset: { ...dataset, manifest: { datasetVersion: '2030.02.03', gameVersion: '9.87' } } })
-  await openMorePage('About')
+  await openMorePage('Settings', 'About')
 })
 
 test('shows the app, dataset and game versions', () => {

@@ -70,6 +70,15 @@ test('a failed write is reported', async () => {
   expect(onSaveError).toHaveBeenCalledWith(storage.writeError)
 })
 
+test('a failed write of a cache record is not reported', async () => {
+  const { records, storage, onSaveError } = createRecords()
+  storage.writeError = new Error('disk is full')
+
+  await records.save({ ...COUNT_RECORD, isCache: true }, 1)
+
+  expect(onSaveError).not.toHaveBeenCalled()
+})
+
 test('a write succeeds after a failed one', async () => {
   const { records, storage } = createRecords()
   storage.writeError = new Error('disk is full')

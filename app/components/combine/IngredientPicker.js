@@ -5,15 +5,13 @@ import { StyleSheet, View } from 'react-native'
 import { useStores } from '../../context/StoreContext'
 import { searchIngredients } from '../../domain/combine/suggestItems'
 import { createItemRow, formatResultCounts } from '../../domain/rows/rows'
-import { useAnnouncement } from '../../hooks/useAnnouncement'
+import { ANNOUNCEMENT_DELAY_MS, useAnnouncement } from '../../hooks/useAnnouncement'
 import { SPACING } from '../../style/tokens'
 import { EmptyState } from '../core/EmptyState'
 import { SectionHeader } from '../core/SectionHeader'
 import { ItemRow } from '../item/ItemRow'
 import { RowList } from '../list/RowList'
 
-/** Long enough that the screen reader does not interrupt typing. */
-const ANNOUNCEMENT_DELAY_MS = 800
 const NO_MATCH_TITLE = 'No ingredients match'
 
 const IngredientOption = observer(function IngredientOption({ combine, itemId }) {

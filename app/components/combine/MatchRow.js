@@ -6,7 +6,7 @@ import { formatMargin, formatMissingInputs } from '../../domain/combine/combineR
 import { createStylesHook } from '../../style/createStylesHook'
 import { SPACING } from '../../style/tokens'
 import { Text } from '../core/Text'
-import { AnnotatedRecipeRow } from './AnnotatedRecipeRow'
+import { RecipeRow } from '../recipe/RecipeRow'
 
 /** A recipe with the items that it lacks and its margin per batch. `margin` may be null. */
 export const MatchRow = observer(function MatchRow({ recipe, missingInputs, margin }) {
@@ -16,7 +16,7 @@ export const MatchRow = observer(function MatchRow({ recipe, missingInputs, marg
   const marginText = margin === null ? null : formatMargin(margin)
 
   return (
-    <AnnotatedRecipeRow recipe={recipe} annotations={[missingText, marginText]}>
+    <RecipeRow recipe={recipe} annotations={[missingText, marginText]}>
       {(missingText || marginText) && (
         <View style={styles.footer}>
           {missingText && (
@@ -31,7 +31,7 @@ export const MatchRow = observer(function MatchRow({ recipe, missingInputs, marg
           )}
         </View>
       )}
-    </AnnotatedRecipeRow>
+    </RecipeRow>
   )
 })
 

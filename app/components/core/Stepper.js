@@ -9,8 +9,8 @@ import { MIN_TOUCH_SIZE, RADII, SPACING, TEXT_STYLES } from '../../style/tokens'
 import { FieldError } from './FieldError'
 import { IconButton } from './IconButton'
 
-/** Fits "9,999" at font scale 1. */
-const INPUT_WIDTH = 50
+/** At font scale 1. */
+const CHARACTER_WIDTH = 10
 
 /** A whole number from `min` to `max`, stepped or typed. `onChange` receives valid values only. */
 export function Stepper({ label, value, onChange, min = MIN_QUANTITY, max = MAX_QUANTITY }) {
@@ -50,7 +50,7 @@ export function Stepper({ label, value, onChange, min = MIN_QUANTITY, max = MAX_
           selectTextOnFocus
           onChangeText={changeText}
           onBlur={() => setTypedText(null)}
-          style={[styles.input, { width: INPUT_WIDTH * fontScale }]}
+          style={[styles.input, { width: formatNumber(max).length * CHARACTER_WIDTH * fontScale }]}
         />
         <IconButton
           icon='plus'
@@ -70,6 +70,7 @@ const useStyles = createStylesHook(colors => ({
   stepper: {
     flexDirection: 'row',
     alignItems: 'center',
+    maxWidth: '100%',
     borderWidth: 1,
     borderColor: colors.divider,
     borderRadius: RADII.control,
@@ -77,6 +78,8 @@ const useStyles = createStylesHook(colors => ({
   },
   invalid: { borderColor: colors.error },
   input: {
+    flexShrink: 1,
+    minWidth: 0,
     minHeight: MIN_TOUCH_SIZE,
     padding: 0,
     textAlign: 'center',

@@ -27,7 +27,7 @@ export const ToastHost = observer(function ToastHost() {
   useEffect(() => {
     if (!current) return
     AccessibilityInfo.announceForAccessibility(current.message)
-    const timer = setTimeout(dismiss, current.action ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS)
+    const timer = setTimeout(() => dismiss(current), current.action ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS)
     return () => clearTimeout(timer)
   }, [current, dismiss])
 

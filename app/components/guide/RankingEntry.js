@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native'
 
 import { SPACING } from '../../style/tokens'
-import { AnnotatedRecipeRow } from '../combine/AnnotatedRecipeRow'
+import { RecipeRow } from '../recipe/RecipeRow'
 import { ProgressBar } from '../core/ProgressBar'
 import { Text } from '../core/Text'
 
@@ -11,14 +11,14 @@ const MIN_FRACTION = 0.02
 /** A recipe with its score as a bar and as text. `batchText` may be null. */
 export function RankingEntry({ recipe, fraction, scoreText, scoreLabel, batchText }) {
   return (
-    <AnnotatedRecipeRow recipe={recipe} note={batchText} annotations={[`${scoreText} ${scoreLabel}`]}>
+    <RecipeRow recipe={recipe} note={batchText} annotations={[`${scoreText} ${scoreLabel}`]}>
       <View style={styles.score}>
         <ProgressBar fraction={Math.max(fraction, MIN_FRACTION)} />
         <Text variant='label' color='textSecondary'>
           <Text variant='labelBold'>{scoreText}</Text> {scoreLabel}
         </Text>
       </View>
-    </AnnotatedRecipeRow>
+    </RecipeRow>
   )
 }
 

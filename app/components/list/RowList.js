@@ -1,9 +1,10 @@
 import { FlashList } from '@shopify/flash-list'
 import { reaction } from 'mobx'
-import { useCallback, useEffect } from 'react'
+import { memo, useCallback, useEffect } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { useStores } from '../../context/StoreContext'
+import { hasAnyOfInput } from '../../domain/catalog/ingredients'
 import { formatNumber } from '../../domain/text/format'
 import { useListAnimation } from '../../hooks/useListAnimation'
 import { useScrollProps } from '../../hooks/useScrollProps'
@@ -19,8 +20,14 @@ import { STATION_ICONS } from '../recipe/stationIcons'
 export const ROW_LIST_PROPS = {
   keyExtractor: row => row.key,
   getItemType: row => row.type,
+  drawDistance: 200,
   // By default FlashList scrolls to follow a row that moves, such as a recipe that was just pinned.
   maintainVisibleContentPosition: { disabled: true },
+}
+
+/** The array is new after each keystroke. A row without an any-of input omits it, and so does not render again. */
+function selectPreferredItemIds({ recipe, preferredItemIds }) {
+  return hasAnyOfInput(recipe) ? preferredItemIds : undefined
 }
 
 function renderRowContent(row, onShowAll) {
@@ -30,7 +37,7 @@ function renderRowContent(row, onShowAll) {
     case 'item':
       return <ItemRow itemId={row.itemId} />
     case 'recipe':
-      return <RecipeRow recipe={row.recipe} preferredItemIds={row.preferredItemIds} note={row.note} />
+      return <RecipeRow recipe={row.recipe} preferredItemIds={selectPreferredItemIds(row)} note={row.note} />
     case 'note':
       return <Text color='textSecondary'>{row.text}</Text>
     case 'showAll':
@@ -50,7 +57,7 @@ function renderRowContent(row, onShowAll) {
  * A screen's virtualised list of the rows in `domain/rows`. With `hasTwoColumns`, rows alternate between two
  * independent columns. `onShowAll(sectionId)` must keep its identity between renders.
  */
-export function RowList({ listRef, rows, onShowAll, hasTwoColumns = false, ...listProps }) {
+export const RowList = memo(function RowList({ listRef, rows, onShowAll, hasTwoColumns = false, ...listProps }) {
   const { listOrder } = useStores()
   const scrollProps = useScrollProps(listRef)
   const animateNextChange = useListAnimation(listRef)
@@ -79,7 +86,7 @@ export function RowList({ listRef, rows, onShowAll, hasTwoColumns = false, ...li
       {...listProps}
     />
   )
-}
+})
 
 const styles = StyleSheet.create({
   row: { paddingTop: SPACING.gap },

@@ -7,7 +7,7 @@ import { useStores } from '../../context/StoreContext'
 import { removeDuplicates } from '../../domain/collections'
 import { matchItems } from '../../domain/search/searchItems'
 import { formatCount } from '../../domain/text/format'
-import { useAnnouncement } from '../../hooks/useAnnouncement'
+import { ANNOUNCEMENT_DELAY_MS, useAnnouncement } from '../../hooks/useAnnouncement'
 import { SPACING } from '../../style/tokens'
 import { EmptyState } from '../core/EmptyState'
 import { ItemRow } from '../item/ItemRow'
@@ -16,7 +16,6 @@ import { SearchField } from '../search/SearchField'
 import { getRadioIcon } from './radioIcon'
 
 const MIN_SEARCHABLE_COUNT = 8
-const ANNOUNCEMENT_DELAY_MS = 600
 
 function filterOptionIds(searchIndex, optionIds, query) {
   if (query.trim() === '') return optionIds

@@ -7,6 +7,7 @@ import { selectLocalizedText } from '../../domain/language/localizedText'
 import { listAlternatives } from '../../domain/plan/alternatives'
 import { ItemCounter } from '../../domain/plan/ItemCounter'
 import { createChoice } from '../../domain/plan/production'
+import { MAX_HELD_QUANTITY } from '../../domain/quantity'
 import { formatNumber } from '../../domain/text/format'
 import { formatPlainText } from '../../domain/text/itemLinks'
 import { useItemName } from '../../hooks/useItemName'
@@ -35,6 +36,7 @@ const HeldQuantityCard = observer(function HeldQuantityCard({ itemId }) {
       <Stepper
         label='Amount you have'
         min={0}
+        max={MAX_HELD_QUANTITY}
         value={plan.state.heldQuantities[itemId] ?? 0}
         onChange={qty => plan.setHeldQty(itemId, qty)}
       />

@@ -2,14 +2,12 @@ import { StyleSheet } from 'react-native'
 
 import { describeCodeResult } from '../../domain/puzzles/describeCodeResult'
 import { getSpokenTerm, UNKNOWN_TERM } from '../../domain/puzzles/terms'
-import { useAnnouncement } from '../../hooks/useAnnouncement'
+import { ANNOUNCEMENT_DELAY_MS, useAnnouncement } from '../../hooks/useAnnouncement'
 import { SPACING } from '../../style/tokens'
 import { Card } from '../core/Card'
 import { Heading, Text } from '../core/Text'
 import { TermTiles } from './TermTiles'
 
-/** The result changes with each keystroke, so it is announced only after a pause. */
-const ANNOUNCEMENT_DELAY_MS = 800
 /** A longer answer would wrap on a small phone at the enlarged size. */
 const MAX_ENLARGED_ANSWER_LENGTH = 6
 const ANSWER_MAX_FONT_SCALE = 1.4

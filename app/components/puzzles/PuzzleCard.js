@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native'
 
 import { getSpokenTerms } from '../../domain/puzzles/terms'
-import { useAnnouncement } from '../../hooks/useAnnouncement'
+import { ANNOUNCEMENT_DELAY_MS, useAnnouncement } from '../../hooks/useAnnouncement'
 import { SPACING } from '../../style/tokens'
 import { Card } from '../core/Card'
 import { Heading } from '../core/Text'
@@ -13,8 +13,6 @@ const QUESTIONS_BY_KIND = {
   pattern: 'Which row comes next?',
   missing: 'Which number is missing?',
 }
-/** Lets the screen reader finish with the control that started the puzzle. */
-const ANNOUNCEMENT_DELAY_MS = 700
 
 export function PuzzleCard({ puzzle, isAnswered }) {
   const { kind, notation, prompt, options, answerIndex } = puzzle

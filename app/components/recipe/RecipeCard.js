@@ -12,6 +12,8 @@ import { Text } from '../core/Text'
 import { ItemName } from '../item/ItemName'
 import { AnyOfTile, ItemTile, TILE_SIZES } from '../item/ItemTile'
 
+const NO_BREAK_SPACE = '\u00a0'
+
 function PinnedLabel() {
   return (
     <View style={styles.pinnedLabel}>
@@ -37,6 +39,7 @@ function RecipeInput({ input, nameLang, tileSize }) {
 /**
  * A whole recipe on one card, scaled to `batchCount`, which the screen reader reads as one sentence. `note` is text
  * for the end of the last line, `trailing` is an element at the trailing edge, and `children` go below the text.
+ * `annotations` are the phrases that `children` show, for the screen reader.
  * Lists use `RecipeRow`, which adds navigation and pinning.
  */
 export const RecipeCard = observer(function RecipeCard({
@@ -45,6 +48,7 @@ export const RecipeCard = observer(function RecipeCard({
   preferredItemIds,
   isPinned = false,
   note,
+  annotations = [],
   trailing,
   children,
   ...cardProps
@@ -59,7 +63,9 @@ export const RecipeCard = observer(function RecipeCard({
   return (
     <Card
       accessible
-      aria-label={[formatRecipeSentence(summary), batchText, note, isPinned && 'Pinned'].filter(Boolean).join(', ')}
+      aria-label={[formatRecipeSentence(summary), batchText, note, ...annotations, isPinned && 'Pinned']
+        .filter(Boolean)
+        .join(', ')}
       accessibilityLanguage={settings.nameLang}
       style={isLargeText ? styles.stacked : styles.row}
       {...cardProps}
@@ -91,7 +97,9 @@ export const RecipeCard = observer(function RecipeCard({
           ))}
         </View>
         <Text variant='caption' color='textSecondary'>
-          {[summary.equipment, batchText, summary.duration, note].filter(Boolean).join(' · ')}
+          {[summary.equipment, batchText, summary.duration?.replaceAll(' ', NO_BREAK_SPACE), note]
+            .filter(Boolean)
+            .join(' · ')}
         </Text>
         {children}
       </View>
@@ -105,10 +113,10 @@ const styles = StyleSheet.create({
   stacked: { gap: SPACING.tight },
   stackedTop: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   body: { gap: 5 },
-  fill: { flex: 1 },
+  fill: { flex: 1, minWidth: 0 },
   titleRow: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.tight },
   pinnedLabel: { flexDirection: 'row', alignItems: 'center', gap: 2, paddingTop: 2 },
   inputs: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.card, rowGap: 5 },
   input: { flexDirection: 'row', alignItems: 'center', gap: SPACING.tight, maxWidth: '100%' },
-  inputText: { flexShrink: 1 },
+  inputText: { flexShrink: 1, minWidth: 0 },
 })

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { useLayout } from '../../context/LayoutContext'
 import { useStores } from '../../context/StoreContext'
+import { hasAnyOfInput } from '../../domain/catalog/ingredients'
 import { listRecipeFigures } from '../../domain/catalog/recipeFigures'
 import { SPACING } from '../../style/tokens'
 import { Card } from '../core/Card'
@@ -13,7 +14,7 @@ export function RecipeFigures({ recipe, batchCount }) {
   const { isLargeText } = useLayout()
   const notes = [
     recipe.timeSec !== null && 'Time is for Normal mode.',
-    recipe.inputs.some(input => input.kind === 'anyOf') && 'An “any of” ingredient is priced by its first option.',
+    hasAnyOfInput(recipe) && 'An “any of” ingredient is priced by its first option.',
   ].filter(Boolean)
 
   return (

@@ -1,5 +1,6 @@
 import { getConsumingRecipes } from '../catalog/catalog'
 import { requiresOwnOutput } from '../catalog/ingredients'
+import { NANITE_ITEM_ID } from '../catalog/values'
 import { groupByKeys, sortByKeys } from '../collections'
 import { formatItemLink } from '../text/itemLinks'
 import { countBatchesForInput, createCitation, formatShortfall } from './batches'
@@ -8,7 +9,6 @@ import { formatDefinition, formatInstruction, formatItemList, joinSentences } fr
 import { findRefiningChain } from './refiningChain'
 
 const MISSION_GROUP_ID = 'mission-items'
-const NANITE_ITEM_ID = 'nanite-cluster'
 /** An item with more products than this gets a list of them before any one recipe. */
 const MAX_PRODUCT_COUNT_FOR_INSTRUCTION = 4
 

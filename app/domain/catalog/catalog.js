@@ -2,6 +2,14 @@ import { groupByKeys, indexById } from '../collections'
 import { getOptionIds } from './ingredients'
 import { sortConsumingRecipes, sortProducingRecipes } from './recipeOrder'
 
+function indexProducingRecipes(recipes, itemsById) {
+  const recipesByItemId = groupByKeys(recipes, recipe => [recipe.output.itemId])
+  recipesByItemId.forEach((itemRecipes, itemId) => {
+    if (itemRecipes.length > 1) recipesByItemId.set(itemId, sortProducingRecipes(itemRecipes, itemsById))
+  })
+  return recipesByItemId
+}
+
 /** Builds the lookup indexes of a dataset. They are Maps, so an id such as `__proto__` finds nothing. */
 export function createCatalog({ items, groups, recipes, categories }) {
   const itemsById = indexById(items)
@@ -13,7 +21,7 @@ export function createCatalog({ items, groups, recipes, categories }) {
     groupsById: indexById(groups),
     recipesById: indexById(recipes),
     categoriesById: indexById(categories),
-    producingRecipesByItemId: groupByKeys(sortProducingRecipes(recipes, itemsById), recipe => [recipe.output.itemId]),
+    producingRecipesByItemId: indexProducingRecipes(recipes, itemsById),
     consumingRecipesByItemId: groupByKeys(sortConsumingRecipes(recipes, itemsById), recipe =>
       recipe.inputs.flatMap(getOptionIds),
     ),

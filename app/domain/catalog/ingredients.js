@@ -13,6 +13,10 @@ export function selectOptionId(ingredient, preferredItemIds) {
   return preferredItemIds.find(itemId => optionIds.includes(itemId)) ?? optionIds[0]
 }
 
+export function hasAnyOfInput(recipe) {
+  return recipe.inputs.some(ingredient => ingredient.kind === 'anyOf')
+}
+
 /** True if `recipe` cannot run without the item that it produces. */
 export function requiresOwnOutput(recipe) {
   return recipe.inputs.some(ingredient => ingredient.itemId === recipe.output.itemId)

@@ -1,4 +1,4 @@
-import { sortByKeys } from '../collections'
+import { groupByKeys, sortByKeys } from '../collections'
 import { getDefaultOptionId, requiresOwnOutput } from './ingredients'
 import { STATIONS } from './stations'
 
@@ -25,13 +25,13 @@ export function sortProducingRecipes(recipes, itemsById) {
   return sortByKeys(recipes, recipe => [getRecipeRank(recipe, itemsById), -getYield(recipe)])
 }
 
-/** Orders the recipes of one input by the same ranks, then by station and input count. */
+/** Orders recipes for "Used in": by the same ranks, then by station and input count. */
 export function sortConsumingRecipes(recipes, itemsById) {
-  return sortByKeys(recipes, recipe => [
-    getRecipeRank(recipe, itemsById),
-    STATIONS.indexOf(recipe.station),
-    recipe.inputs.length,
-  ])
+  const getSortKey = recipe =>
+    `${getRecipeRank(recipe, itemsById)}${STATIONS.indexOf(recipe.station)}${recipe.inputs.length}`
+  // There are few distinct keys, so grouping sorts the whole dataset in linear time.
+  const recipesBySortKey = groupByKeys(recipes, recipe => [getSortKey(recipe)])
+  return [...recipesBySortKey.keys()].sort().flatMap(sortKey => recipesBySortKey.get(sortKey))
 }
 
 /** Moves the recipes in `pinnedRecipeIds` to the front, in pin order. The others keep their order. */

@@ -2,6 +2,9 @@ import { getName } from '../language/localizedText'
 import { formatUnits } from '../text/format'
 import { getDefaultOptionId } from './ingredients'
 
+/** The only currency among the items. */
+export const NANITE_ITEM_ID = 'nanite-cluster'
+
 /** Returns the value of `qty` of an item in units. A currency has no `baseValue` and counts as 0. */
 export function getStackValue(catalog, { itemId, qty }) {
   return (catalog.itemsById.get(itemId).baseValue ?? 0) * qty

@@ -1,6 +1,5 @@
 import { getConsumingRecipes } from '../catalog/catalog'
-import { groupByKeys } from '../collections'
-import { selectHighest } from '../profit/selectHighest'
+import { groupByKeys, selectHighest } from '../collections'
 import { matchItems } from '../search/searchItems'
 import { listMissingItemIds } from './matchRecipes'
 

@@ -1,8 +1,7 @@
 import { getDefaultRecipe, getProducingRecipes } from '../catalog/catalog'
 import { getDefaultOptionId, getOptionIds, requiresOwnOutput, selectOptionId } from '../catalog/ingredients'
-import { getInputValue, getMargin } from '../catalog/values'
-import { sortByKeys } from '../collections'
-import { selectHighest } from './selectHighest'
+import { getInputValue, getMargin, NANITE_ITEM_ID } from '../catalog/values'
+import { selectHighest, sortByKeys } from '../collections'
 
 // A ranking is a list of entries, best first. An entry is `{ recipe, optionIds, margin, marginPerHour, score }`:
 // - `optionIds[index]` is the item that prices `recipe.inputs[index]`.
@@ -11,7 +10,6 @@ import { selectHighest } from './selectHighest'
 
 const MAX_ENTRY_COUNT = 20
 const SECONDS_PER_HOUR = 3600
-const NANITE_ITEM_ID = 'nanite-cluster'
 
 export function getBatchesPerHour(recipe) {
   return SECONDS_PER_HOUR / recipe.timeSec

@@ -1,7 +1,6 @@
 import { getConsumingRecipes, getProducingRecipes } from '../catalog/catalog'
 import { sortPinnedFirst } from '../catalog/recipeOrder'
 import { groupByStation } from '../catalog/stations'
-import { removeDuplicates } from '../collections'
 import { groupItemsByInitial, listItemsAlphabetically } from '../search/alphabeticalOrder'
 import { matchItems } from '../search/searchItems'
 import { createHeadingRow, createItemRow, createShowAllRow, createStationRows } from './rows'
@@ -48,6 +47,15 @@ function hasRecipeAtStation(catalog, item, station) {
   )
 }
 
+/** Returns the recipes that make one of `itemIds`, then the other recipes that use one. */
+function listRecipesOfItems(catalog, itemIds) {
+  const recipes = new Set()
+  const addRecipe = recipe => recipes.add(recipe)
+  itemIds.forEach(itemId => getProducingRecipes(catalog, itemId).forEach(addRecipe))
+  itemIds.forEach(itemId => getConsumingRecipes(catalog, itemId).forEach(addRecipe))
+  return [...recipes]
+}
+
 function buildMatchRows(searchIndex, criteria) {
   const { catalog } = searchIndex
   const { query, station, groupId, isItemListExpanded } = criteria
@@ -55,17 +63,13 @@ function buildMatchRows(searchIndex, criteria) {
   const { items, isApproximate } = matchItems(searchIndex, query, isItemAllowed)
 
   const itemIds = items.map(item => item.id)
-  const recipes = removeDuplicates([
-    ...itemIds.flatMap(itemId => getProducingRecipes(catalog, itemId)),
-    ...itemIds.flatMap(itemId => getConsumingRecipes(catalog, itemId)),
-  ])
   const visibleItems = isItemListExpanded ? items : items.slice(0, COLLAPSED_ITEM_COUNT)
 
   return [
     ...(isApproximate ? [createHeadingRow('Closest matches')] : []),
     ...visibleItems.map(createItemRow),
     ...(visibleItems.length < items.length ? [createShowAllRow('items', items.length)] : []),
-    ...buildStationSections(catalog, recipes, criteria, itemIds),
+    ...buildStationSections(catalog, listRecipesOfItems(catalog, itemIds), criteria, itemIds),
   ]
 }
 

@@ -17,14 +17,6 @@ function createScene(name, question, { localModel = 'unavailable', prepare } = {
   return { name: `ask-${name}`, path, records: { askHistory }, prepare }
 }
 
-/** Stops the fake model's timers, and so its stream, once it has written some words. */
-async function pauseStream(page) {
-  await page.getByText(/^Your best option is \d+ \S/).waitFor()
-  await page.evaluate(() => {
-    globalThis.setTimeout = () => 0
-  })
-}
-
 export const scenes = [
   { name: 'ask-empty', path: '/ask' },
   createScene('history', ''),
@@ -42,7 +34,10 @@ export const scenes = [
   createScene('too-long', LONG_QUESTION.repeat(7)),
   createScene('history-cleared', '', { prepare: page => tapByRole(page, 'button', 'Clear recent questions') }),
   createScene('model-waiting', 'need 5 warp cells', { localModel: 'hanging' }),
-  createScene('model-streaming', 'need 5 warp cells', { localModel: 'streaming', prepare: pauseStream }),
+  createScene('model-streaming', 'need 5 warp cells', {
+    localModel: 'stalling',
+    prepare: page => page.getByText(/^Your best option is \d+ \S/).waitFor(),
+  }),
   createScene('model-answer', 'need 5 warp cells', {
     localModel: 'streaming',
     prepare: page => page.getByRole('heading', { name: 'Written on this device' }).waitFor(),

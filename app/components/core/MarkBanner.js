@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native'
 
 import { SPACING } from '../../style/tokens'
-import { Mark } from '../core/Mark'
-import { Heading, Text } from '../core/Text'
+import { Mark } from './Mark'
+import { Heading, Text } from './Text'
 
 /** The app's mark above a title and a short message, at the top of a page about the app itself. */
 export function MarkBanner({ title, message }) {

@@ -1,7 +1,6 @@
 import * as fc from 'fast-check'
 
-import { sortByKeys } from '../../../app/domain/collections'
-import { selectHighest } from '../../../app/domain/profit/selectHighest'
+import { selectHighest, sortByKeys } from '../../app/domain/collections'
 
 test('equals the start of a stable descending sort', () => {
   fc.assert(

@@ -1,0 +1,44 @@
+import { dataset } from '../../app/dataset'
+import { RootStore } from '../../app/store/RootStore'
+import { FakeStorage } from '../fakes/FakeStorage'
+// This fixture is data as released. Never edit it: a format change adds a migration and a new fixture.
+import storedData from '../fixtures/storedData.v1.json'
+
+const { nameLang, appearance } = storedData.settings.value
+const EXPECTED_STATE = {
+  settings: { nameLang, appearance },
+  pins: storedData.pins.value,
+  askHistory: storedData.askHistory.value,
+  plan: storedData.plan.value,
+  tips: storedData.tips.value,
+}
+
+async function loadState(replacedTexts = {}) {
+  const texts = Object.fromEntries(Object.entries(storedData).map(([key, record]) => [key, JSON.stringify(record)]))
+  const storage = new FakeStorage({ ...texts, ...replacedTexts })
+  const rootStore = new RootStore({ dataset, services: { storage }, deviceLang: 'en' })
+  await rootStore.load()
+
+  const { settings, pins, ask, plan, tips } = rootStore
+  return {
+    settings: { nameLang: settings.nameLang, appearance: settings.appearance },
+    pins: pins.allPins,
+    askHistory: ask.history,
+    plan: plan.state,
+    tips: tips.purchases,
+  }
+}
+
+// The fixture's tombstone and pending tip have not expired on this date.
+beforeEach(() => jest.setSystemTime(new Date('2027-01-08T00:00:00Z')))
+
+test('version 1 data loads whole', async () => {
+  expect(await loadState()).toEqual(EXPECTED_STATE)
+})
+
+test.each(Object.keys(storedData))('the other records load whole when "%s" is corrupt', async corruptKey => {
+  expect(await loadState({ [corruptKey]: '{"version":1,"val' })).toEqual({
+    ...EXPECTED_STATE,
+    [corruptKey]: expect.anything(),
+  })
+})
