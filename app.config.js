@@ -62,7 +62,8 @@ module.exports = {
   experiments: { inlineModules: { watchedDirectories: ['targets/app'] } },
   plugins: [
     'expo-font',
-    'expo-localization',
+    // The interface is English. By default Android mirrors it if the device language is written right to left.
+    ['expo-localization', { supportsRTL: false }],
     [
       'expo-splash-screen',
       {
