@@ -25,7 +25,7 @@ function encodePins(pins) {
 /** The `pinSync` service over a native key-value store, with one key per pin. */
 export class PinSyncAdapter {
   #pinSyncModule
-  /** Malformed records are not in it, so a push does not remove what a later release may have written. */
+  /** Omits malformed records, so a push does not remove a record in the format of a later release. */
   #pulledTextByKey = new Map()
 
   constructor({ pinSyncModule }) {

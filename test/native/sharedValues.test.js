@@ -34,6 +34,12 @@ test('Kotlin decodes the fields that the snapshot has', () => {
   expect(decodedFields).toEqual([...Object.keys(pin), ...Object.keys(pin.tile)].sort())
 })
 
+test('the preview of the Android widget shows a recipe of the dataset', () => {
+  const [pin] = createWidgetSnapshot(catalog, [catalog.recipesById.get('refiner-124')], 'en').pins
+  const expectedTexts = [pin.inputs.join('\\n'), `${pin.outputName} ×${pin.outputQuantity}`, pin.tile.symbol]
+  expect(listCaptures(readSources('strings.xml'), /"widget_preview_\w+">(.+)</g)).toEqual(expectedTexts)
+})
+
 test('the App Shortcuts stay within the phrase limit', () => {
   const suggestedItemCount = catalog.items.filter(item => getProducingRecipes(catalog, item.id).length > 0).length
   const phrases = listCaptures(readSources('StarladleShortcuts.swift'), /"(.*\.applicationName.*)"/g)

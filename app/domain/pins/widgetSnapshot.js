@@ -3,7 +3,7 @@ import { getForegroundColor } from '../contrast'
 import { createRecipeUrl } from '../links/deepLinks'
 
 /** The largest widget shows this many pins. */
-export const MAX_WIDGET_PIN_COUNT = 4
+const MAX_WIDGET_PIN_COUNT = 4
 
 function createWidgetPin(catalog, recipe, nameLang) {
   const summary = summarizeRecipe(catalog, recipe, nameLang)
@@ -22,8 +22,6 @@ function createWidgetPin(catalog, recipe, nameLang) {
 
 /** Returns what the widget displays. `pinnedRecipes` is in the order of the Pinned tab. */
 export function createWidgetSnapshot(catalog, pinnedRecipes, nameLang) {
-  return {
-    nameLang,
-    pins: pinnedRecipes.slice(0, MAX_WIDGET_PIN_COUNT).map(recipe => createWidgetPin(catalog, recipe, nameLang)),
-  }
+  const recipes = pinnedRecipes.slice(0, MAX_WIDGET_PIN_COUNT)
+  return { pins: recipes.map(recipe => createWidgetPin(catalog, recipe, nameLang)) }
 }

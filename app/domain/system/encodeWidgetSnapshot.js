@@ -17,5 +17,5 @@ function encodeTile({ color, foregroundColor, iconKey, symbol }, codePointsByIco
 /** Returns the JSON that WidgetSnapshot.swift and WidgetSnapshot.kt decode. */
 export function encodeWidgetSnapshot(snapshot, codePointsByIconKey) {
   const pins = snapshot.pins.map(pin => ({ ...pin, tile: encodeTile(pin.tile, codePointsByIconKey) }))
-  return JSON.stringify({ ...snapshot, pins })
+  return JSON.stringify({ pins })
 }

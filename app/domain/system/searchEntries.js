@@ -6,7 +6,7 @@ import { getName } from '../language/localizedText'
 import { createItemUrl } from '../links/deepLinks'
 import { formatPlainText } from '../text/itemLinks'
 
-/** Returns what system search and the voice assistant know about `item`. SearchEntry.swift decodes it. */
+/** Returns the record of `item` for system search and the voice assistant. SearchEntry.swift decodes it. */
 export function createSearchEntry(catalog, item, nameLang) {
   const title = getItemName(catalog, item.id, nameLang)
   const answer = createCookbookAnswer(catalog, { intent: 'make', itemIds: [item.id], quantity: null })

@@ -1,4 +1,4 @@
-// What the app gives to Swift. foundationSwift.test.mjs bundles this file, because Node cannot import the app's source.
+// The input data for Swift. foundationSwift.test.mjs bundles this file, because Node cannot import the app's source.
 import { dataset } from '../../../app/dataset'
 import { createCatalog } from '../../../app/domain/catalog/catalog'
 import { createWidgetSnapshot } from '../../../app/domain/pins/widgetSnapshot'
@@ -12,7 +12,7 @@ const catalog = createCatalog(dataset)
 /** Returns a snapshot that has a pin for every recipe. */
 export function createSnapshotJson(nameLang, codePointsByIconKey) {
   const pins = catalog.recipes.flatMap(recipe => createWidgetSnapshot(catalog, [recipe], nameLang).pins)
-  return encodeWidgetSnapshot({ nameLang, pins }, codePointsByIconKey)
+  return encodeWidgetSnapshot({ pins }, codePointsByIconKey)
 }
 
 export function createSearchEntries(nameLang) {

@@ -8,6 +8,12 @@ function encodePin(recipeId) {
   return JSON.parse(encodeWidgetSnapshot(snapshot, GLYPH_MAP)).pins[0]
 }
 
+test('the snapshot has the first 4 pinned recipes, in order', () => {
+  const pinnedRecipes = [5, 3, 1, 4, 2].map(index => catalog.recipes[index])
+  const { pins } = createWidgetSnapshot(catalog, pinnedRecipes, 'en')
+  expect(pins.map(pin => pin.recipeId)).toEqual([5, 3, 1, 4].map(index => catalog.recipes[index].id))
+})
+
 test('the tile of a substance shows its symbol', () => {
   expect(encodePin('refiner-46').tile).toMatchObject({ text: 'Cl', isGlyph: false, cornerGlyph: null })
 })
