@@ -1,6 +1,7 @@
 import { getConsumingRecipes, getProducingRecipes } from '../catalog/catalog'
 import { sortPinnedFirst } from '../catalog/recipeOrder'
 import { groupByStation } from '../catalog/stations'
+import { sortByKeys } from '../collections'
 import { groupItemsByInitial, listItemsAlphabetically } from '../search/alphabeticalOrder'
 import { matchItems } from '../search/searchItems'
 import { createHeadingRow, createItemRow, createShowAllRow, createStationRows } from './rows'
@@ -11,14 +12,19 @@ function isItemInGroup(item, groupId) {
   return !groupId || item.group === groupId
 }
 
-/** Returns one section per station for the `recipes` that pass both filters, pinned recipes first. */
-function buildStationSections(catalog, recipes, { station, groupId, pinnedRecipeIds }, preferredItemIds) {
+/**
+ * Returns one section per station for the `recipes` that pass both filters, pinned recipes first. The station with
+ * the usual recipe for the first of `matchedItemIds` comes first.
+ */
+function buildStationSections(catalog, recipes, { station, groupId, pinnedRecipeIds }, matchedItemIds) {
   const allowedRecipes = recipes.filter(
     recipe =>
       (!station || recipe.station === station) && isItemInGroup(catalog.itemsById.get(recipe.output.itemId), groupId),
   )
   const sections = groupByStation(sortPinnedFirst(allowedRecipes, pinnedRecipeIds))
-  return sections.flatMap(section => createStationRows(section, preferredItemIds))
+  const [usualRecipe] = getProducingRecipes(catalog, matchedItemIds?.[0])
+  const sortedSections = sortByKeys(sections, section => [section.station !== usualRecipe?.station])
+  return sortedSections.flatMap(section => createStationRows(section, matchedItemIds))
 }
 
 function buildAllItemRows(searchIndex, criteria) {

@@ -79,6 +79,20 @@ describe('with a query', () => {
     ])
   })
 
+  test.each([
+    ['warp cell', 'crafting-warp-cell'],
+    ['launch fuel', 'crafting-starship-launch-fuel'],
+    ['chlorine', 'refiner-124'],
+  ])('"%s" lists its default recipe %s before those of other stations', (query, expectedRecipeId) => {
+    expect(listRecipes({ query })[0].id).toBe(expectedRecipeId)
+  })
+
+  test('a pin does not change the order of the stations', () => {
+    const refinerRecipe = listRecipes({ query: 'warp cell', station: 'refiner' })[0]
+
+    expect(listRecipes({ query: 'warp cell', pinnedRecipeIds: [refinerRecipe.id] })[0].station).toBe('crafting')
+  })
+
   test('a typo is answered under "Closest matches"', () => {
     expect(buildRows({ query: 'clorine' }).slice(0, 2)).toMatchObject([
       { title: 'Closest matches' },
