@@ -1,4 +1,4 @@
-import { FadeIn, FadeInDown, FadeOut, LinearTransition, ReduceMotion, useReducedMotion } from 'react-native-reanimated'
+import { FadeIn, FadeInDown, FadeOut, ReduceMotion, useReducedMotion } from 'react-native-reanimated'
 
 import { MOTION_DURATION_MS } from '../style/tokens'
 
@@ -6,14 +6,10 @@ import { MOTION_DURATION_MS } from '../style/tokens'
 const fadeIn = FadeIn.duration(MOTION_DURATION_MS).reduceMotion(ReduceMotion.Never)
 const fadeOut = FadeOut.duration(MOTION_DURATION_MS).reduceMotion(ReduceMotion.Never)
 
-const FULL_MOTION = {
-  entering: FadeInDown.duration(MOTION_DURATION_MS),
-  exiting: fadeOut,
-  layout: LinearTransition.duration(MOTION_DURATION_MS),
-}
-const REDUCED_MOTION = { entering: fadeIn, exiting: fadeOut, layout: undefined }
+const FULL_MOTION = { entering: FadeInDown.duration(MOTION_DURATION_MS), exiting: fadeOut }
+const REDUCED_MOTION = { entering: fadeIn, exiting: fadeOut }
 
-/** Returns the `entering`, `exiting` and `layout` animations for an `Animated.View`: fades only under reduced motion. */
+/** Returns the `entering` and `exiting` animations for an `Animated.View`: fades only under reduced motion. */
 export function useMotion() {
   return useReducedMotion() ? REDUCED_MOTION : FULL_MOTION
 }

@@ -20,7 +20,6 @@ import { toggleValue } from '../domain/collections'
 import { MAX_QUANTITY } from '../domain/quantity'
 import { buildIngredientRows } from '../domain/rows/ingredientRows'
 import { formatNumber } from '../domain/text/format'
-import { useListAnimation } from '../hooks/useListAnimation'
 import { useScrollProps } from '../hooks/useScrollProps'
 import { SPACING } from '../style/tokens'
 import { NotFoundScreen } from './NotFoundScreen'
@@ -28,15 +27,9 @@ import { NotFoundScreen } from './NotFoundScreen'
 function RecipePage({ recipe, initialBatchCount }) {
   const listRef = useRef(null)
   const scrollProps = useScrollProps(listRef)
-  const animateNextChange = useListAnimation(listRef)
   const [batchCount, setBatchCount] = useState(initialBatchCount)
   const [expandedIndexes, setExpandedIndexes] = useState([])
   const rows = useMemo(() => buildIngredientRows(recipe, expandedIndexes), [recipe, expandedIndexes])
-
-  function toggleOptions(inputIndex) {
-    animateNextChange()
-    setExpandedIndexes(toggleValue(expandedIndexes, inputIndex))
-  }
 
   function renderRow({ item: row }) {
     if (row.type === 'option') return <OptionRow itemId={row.itemId} isFirst={row.isFirst} isLast={row.isLast} />
@@ -47,7 +40,7 @@ function RecipePage({ recipe, initialBatchCount }) {
         ingredient={row.ingredient}
         quantity={quantity}
         isExpanded={row.isExpanded}
-        onPress={() => toggleOptions(row.inputIndex)}
+        onPress={() => setExpandedIndexes(toggleValue(expandedIndexes, row.inputIndex))}
       />
     )
   }

@@ -48,6 +48,20 @@ test('a full swipe pins the recipe', async () => {
   assert.deepEqual(await readPinnedRecipeIds(), ['refiner-124'])
 })
 
+test('a pinned row fades in at its new position', async () => {
+  await openPage('/search?q=chlorine')
+  const opacities = await page.evaluateHandle(() => {
+    const values = []
+    const recordOpacities = mutations => values.push(...mutations.map(({ target }) => target.style.opacity))
+    new MutationObserver(recordOpacities).observe(document.body, { subtree: true, attributeFilter: ['style'] })
+    return values
+  })
+
+  await dragFinger(getRow(/^2 Chlorine/), { x: -280 })
+
+  await assert.doesNotReject(page.waitForFunction(values => values.some(value => value > 0 && value < 1), opacities))
+})
+
 test('a tap on a swiped row closes it and opens no page', async () => {
   await openPage('/search?q=chlorine')
   await dragFinger(getRow(/^5 Chlorine/), { x: -100 })

@@ -1,20 +1,17 @@
 import { FlashList } from '@shopify/flash-list'
-import { reaction } from 'mobx'
-import { memo, useCallback, useEffect } from 'react'
+import { memo, useCallback } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { useStores } from '../../context/StoreContext'
 import { hasAnyOfInput } from '../../domain/catalog/ingredients'
 import { formatNumber } from '../../domain/text/format'
-import { useListAnimation } from '../../hooks/useListAnimation'
 import { useScrollProps } from '../../hooks/useScrollProps'
 import { SPACING } from '../../style/tokens'
 import { Button } from '../core/Button'
 import { SectionHeader } from '../core/SectionHeader'
 import { Text } from '../core/Text'
 import { ItemRow } from '../item/ItemRow'
-import { RecipeRow } from '../recipe/RecipeRow'
 import { STATION_ICONS } from '../recipe/stationIcons'
+import { ListRecipeRow } from './ListRecipeRow'
 
 /** FlashList props for rows that have a `type` and a `key`. */
 export const ROW_LIST_PROPS = {
@@ -37,7 +34,7 @@ function renderRowContent(row, onShowAll) {
     case 'item':
       return <ItemRow itemId={row.itemId} />
     case 'recipe':
-      return <RecipeRow recipe={row.recipe} preferredItemIds={selectPreferredItemIds(row)} note={row.note} />
+      return <ListRecipeRow recipe={row.recipe} preferredItemIds={selectPreferredItemIds(row)} note={row.note} />
     case 'note':
       return <Text color='textSecondary'>{row.text}</Text>
     case 'showAll':
@@ -58,11 +55,7 @@ function renderRowContent(row, onShowAll) {
  * independent columns. `onShowAll(sectionId)` must keep its identity between renders.
  */
 export const RowList = memo(function RowList({ listRef, rows, onShowAll, hasTwoColumns = false, ...listProps }) {
-  const { listOrder } = useStores()
   const scrollProps = useScrollProps(listRef)
-  const animateNextChange = useListAnimation(listRef)
-
-  useEffect(() => reaction(() => listOrder.pinnedRecipeIds, animateNextChange), [listOrder, animateNextChange])
 
   const renderRow = useCallback(
     ({ item: row, index }) => {

@@ -1,11 +1,13 @@
 import { observer } from 'mobx-react-lite'
 import { View } from 'react-native'
+import Animated from 'react-native-reanimated'
 
 import { useLayout } from '../../context/LayoutContext'
 import { useStores } from '../../context/StoreContext'
 import { getIngredientLabel } from '../../domain/catalog/recipeSummary'
 import { formatCount } from '../../domain/text/format'
 import { useItemName } from '../../hooks/useItemName'
+import { useMotion } from '../../hooks/useMotion'
 import { useOpenPage } from '../../hooks/useOpenPage'
 import { createStylesHook } from '../../style/createStylesHook'
 import { RADII, SPACING } from '../../style/tokens'
@@ -92,11 +94,14 @@ export const AnyOfIngredientRow = observer(function AnyOfIngredientRow({ ingredi
 
 export function OptionRow({ itemId, isFirst, isLast }) {
   const styles = useStyles()
+  const { entering } = useMotion()
 
   return (
     <View style={styles.panel}>
       <View style={[styles.option, isFirst && styles.firstOption, isLast && styles.lastOption]}>
-        <ItemLine itemId={itemId} tileSize={TILE_SIZES.small} />
+        <Animated.View entering={entering}>
+          <ItemLine itemId={itemId} tileSize={TILE_SIZES.small} />
+        </Animated.View>
       </View>
     </View>
   )
