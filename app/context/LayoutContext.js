@@ -5,19 +5,27 @@ import { TABLET_MIN_WIDTH } from '../style/tokens'
 
 /** From this font scale, the first accessibility size, side-by-side content is stacked. */
 const LARGE_TEXT_MIN_SCALE = 1.6
+/** A landscape window of at least this width has room for the rail, and too little height for the floating tab bar. */
+const LANDSCAPE_RAIL_MIN_WIDTH = 560
+/** Excludes a phone in landscape, whose side insets leave too little width for two panes. */
+const SPLIT_MIN_HEIGHT = 500
 
 const LayoutContext = createContext(null)
 
 export function LayoutProvider({ children }) {
-  const { width, fontScale } = useWindowDimensions()
-  const isTablet = width >= TABLET_MIN_WIDTH
+  const { width, height, fontScale } = useWindowDimensions()
+  const isTablet = width >= (width > height ? LANDSCAPE_RAIL_MIN_WIDTH : TABLET_MIN_WIDTH)
   const isLargeText = fontScale >= LARGE_TEXT_MIN_SCALE
-  const layout = useMemo(() => ({ isTablet, isLargeText }), [isTablet, isLargeText])
+  const isSplit = width >= TABLET_MIN_WIDTH && height >= SPLIT_MIN_HEIGHT && !isLargeText
+  const layout = useMemo(() => ({ isTablet, isSplit, isLargeText }), [isTablet, isSplit, isLargeText])
 
   return <LayoutContext value={layout}>{children}</LayoutContext>
 }
 
-/** Returns `{ isTablet, isLargeText }`. */
+/**
+ * Returns `{ isTablet, isSplit, isLargeText }`. `isTablet` selects the layout with a rail, which a phone in landscape
+ * also uses. `isSplit` adds the list pane.
+ */
 export function useLayout() {
   return useContext(LayoutContext)
 }

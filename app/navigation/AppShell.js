@@ -38,5 +38,6 @@ export function AppShell() {
 }
 
 const useStyles = createStylesHook(colors => ({
-  shell: { flex: 1, backgroundColor: colors.background },
+  // The side insets continue the colour of the rail.
+  shell: { flex: 1, backgroundColor: colors.surface },
 }))

@@ -14,9 +14,7 @@ const Stack = createNativeStackNavigator()
  * layout `PaneLayout` draws the root screen beside the stack, and the stack's own root shows a hint.
  */
 export function TabStack({ name, RootScreen, detailHint }) {
-  const { isTablet, isLargeText } = useLayout()
-  // Large text needs the full width.
-  const isSplit = isTablet && !isLargeText
+  const { isSplit } = useLayout()
   const animation = useReducedMotion() || isSplit ? 'fade' : 'default'
 
   return (

@@ -4,7 +4,6 @@ import { useCallback, useMemo, useRef, useState } from 'react'
 import { Screen } from '../components/core/Screen'
 import { ItemSummary } from '../components/item/ItemSummary'
 import { RowList } from '../components/list/RowList'
-import { useLayout } from '../context/LayoutContext'
 import { usePane } from '../context/PaneContext'
 import { useStores } from '../context/StoreContext'
 import { buildItemPageSections, interleaveSections, ITEM_SECTION_IDS } from '../domain/rows/itemPageRows'
@@ -16,8 +15,7 @@ const MAX_WIDTH = 960
 const ItemPage = observer(function ItemPage({ item }) {
   const { catalog, listOrder } = useStores()
   const { pinnedRecipeIds } = listOrder
-  const { isLargeText } = useLayout()
-  const hasTwoColumns = usePane().width >= TWO_COLUMN_MIN_WIDTH && !isLargeText
+  const hasTwoColumns = usePane().width >= TWO_COLUMN_MIN_WIDTH
   const listRef = useRef(null)
   const [expandedSectionIds, setExpandedSectionIds] = useState([])
   const expandSection = useCallback(sectionId => setExpandedSectionIds(ids => [...ids, sectionId]), [])

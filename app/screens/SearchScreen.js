@@ -32,12 +32,14 @@ function NoMatches() {
 
 const QueryField = observer(function QueryField() {
   const { search } = useStores()
+  const { isLargeText } = useLayout()
   const shouldFocusField = useLinkedQuery(search.resetSearch)
 
   return (
     <View style={styles.field}>
       <SearchField
         label='Search items'
+        placeholder={isLargeText ? 'Search' : 'Search items'}
         value={search.query}
         onChangeText={search.setQuery}
         autoFocus={shouldFocusField}

@@ -3,13 +3,11 @@ import * as v from 'valibot'
 
 import { LANG_CODES } from '../domain/language/languages'
 
-export const APPEARANCES = ['system', 'light', 'dark']
-
 const SETTINGS_RECORD = {
   key: 'settings',
   schema: v.object({
     nameLang: v.picklist(['device', ...LANG_CODES]),
-    appearance: v.picklist(APPEARANCES),
+    appearance: v.picklist(['system', 'light', 'dark']),
     datasetVersion: v.string(),
   }),
   defaultValue: { nameLang: 'device', appearance: 'system' },

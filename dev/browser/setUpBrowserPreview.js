@@ -7,6 +7,14 @@ const PREVIEW_STYLES = `
   textarea { field-sizing: content; }
 `
 
+/** Paper's TextInput always requests the native animation driver, which a browser lacks. */
+function ignoreNativeDriverWarning() {
+  const logWarning = console.warn
+  console.warn = (...values) => {
+    if (!String(values[0]).startsWith('Animated: `useNativeDriver` is not supported')) logWarning(...values)
+  }
+}
+
 /**
  * Applies the page's address: its path is opened as a deep link, `?<service>=<scenario>` switches a fake, and
  * `?fontScale=3.1` emulates large text.
@@ -15,6 +23,7 @@ export function setUpBrowserPreview(fakesByServiceName, systemIntegration) {
   const { pathname, search } = window.location
   const parameters = new URLSearchParams(search)
 
+  ignoreNativeDriverWarning()
   document.head.append(Object.assign(document.createElement('style'), { textContent: PREVIEW_STYLES }))
   if (pathname !== '/') systemIntegration.deliverRoute(`starladle:/${pathname}${search}`)
   if (parameters.has('fontScale')) emulateFontScale(Number(parameters.get('fontScale')))

@@ -10,6 +10,7 @@ const ACTION_TIMEOUT_MS = 20_000
 export const DEVICES = {
   smallPhone: { viewport: { width: 320, height: 693 }, insets: { top: 39, bottom: 28 } },
   phone: { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } },
+  landscapePhone: { viewport: { width: 844, height: 390 }, insets: { left: 47, right: 47, bottom: 21 } },
   tablet: { viewport: { width: 1180, height: 820 }, insets: { top: 24, bottom: 20 } },
   portraitTablet: { viewport: { width: 820, height: 1180 }, insets: { top: 24, bottom: 20 } },
 }

@@ -2,7 +2,7 @@ import { DEVICES } from '../preview/startPreview.mjs'
 
 const LARGEST_FONT_SCALE = 3.1
 
-const { smallPhone, phone, tablet, portraitTablet } = DEVICES
+const { smallPhone, phone, landscapePhone, tablet, portraitTablet } = DEVICES
 /** Shows what a player at the largest text size reaches by scrolling. */
 const tallPhone = { ...phone, viewport: { width: 390, height: 1500 } }
 
@@ -14,7 +14,11 @@ function createVariant(device, fontScale, colorSchemes, nameLang = 'en') {
 
 /** The variants of each scene, by the name of the overview sheet that shows them side by side. */
 export const VARIANTS_BY_SHEET = {
-  phone: [createVariant(phone, 1, BOTH_SCHEMES), createVariant(smallPhone, 1, BOTH_SCHEMES)],
+  phone: [
+    createVariant(phone, 1, BOTH_SCHEMES),
+    createVariant(smallPhone, 1, BOTH_SCHEMES),
+    createVariant(landscapePhone, 1, ['light']),
+  ],
   large: [
     createVariant(tallPhone, LARGEST_FONT_SCALE, BOTH_SCHEMES),
     createVariant(smallPhone, LARGEST_FONT_SCALE, BOTH_SCHEMES),

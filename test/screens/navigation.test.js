@@ -51,6 +51,22 @@ describe('on a tablet', () => {
   })
 })
 
+describe('on a phone in landscape', () => {
+  test('the Item Page covers Search', async () => {
+    await renderApp({ window: { ...PHONE_WINDOW, width: 844, height: 390 } })
+
+    await openItemFromSearch('Chlorine')
+
+    expect(screen.queryByLabelText('Search items')).toBeNull()
+  })
+
+  test('the rail replaces the tab bar below the tablet width', async () => {
+    await renderApp({ window: { ...PHONE_WINDOW, width: 667, height: 375 } })
+
+    expect(screen.root.findByProps({ role: 'tablist' }).props['aria-orientation']).toBe('vertical')
+  })
+})
+
 test('a press on the active tab returns to its first screen', async () => {
   await renderApp({ url: 'starladle://item/salt' })
 

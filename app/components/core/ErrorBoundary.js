@@ -1,9 +1,26 @@
 import { Component } from 'react'
-import { ScrollView, StyleSheet } from 'react-native'
+import { ScrollView } from 'react-native'
 import { SafeAreaView } from 'react-native-safe-area-context'
 
+import { createStylesHook } from '../../style/createStylesHook'
 import { SPACING } from '../../style/tokens'
 import { EmptyState } from './EmptyState'
+
+function ErrorState({ onReset }) {
+  const styles = useStyles()
+
+  return (
+    <SafeAreaView style={styles.screen}>
+      <ScrollView contentContainerStyle={styles.content}>
+        <EmptyState
+          title='Something went wrong'
+          message='That screen could not be shown, but your pins and your plan are safe.'
+          action={{ label: 'Back to Search', icon: 'magnify', onPress: onReset }}
+        />
+      </ScrollView>
+    </SafeAreaView>
+  )
+}
 
 /** Replaces children that throw during render with an error state. Its action calls `onReset` and mounts them anew. */
 export class ErrorBoundary extends Component {
@@ -23,23 +40,11 @@ export class ErrorBoundary extends Component {
   }
 
   render() {
-    if (!this.state.hasError) return this.props.children
-
-    return (
-      <SafeAreaView style={styles.screen}>
-        <ScrollView contentContainerStyle={styles.content}>
-          <EmptyState
-            title='Something went wrong'
-            message='That screen could not be shown, but your pins and your plan are safe.'
-            action={{ label: 'Back to Search', icon: 'magnify', onPress: this.resetError }}
-          />
-        </ScrollView>
-      </SafeAreaView>
-    )
+    return this.state.hasError ? <ErrorState onReset={this.resetError} /> : this.props.children
   }
 }
 
-const styles = StyleSheet.create({
-  screen: { flex: 1 },
+const useStyles = createStylesHook(colors => ({
+  screen: { flex: 1, backgroundColor: colors.background },
   content: { flexGrow: 1, padding: SPACING.screen },
-})
+}))

@@ -31,6 +31,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: SPACING.gap,
+    rowGap: SPACING.tight,
     paddingTop: SPACING.tight,
   },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.tight, maxWidth: '100%' },

@@ -6,7 +6,7 @@ import { Text } from '../core/Text'
 import { ItemName } from './ItemName'
 
 /** An underlined item name inside a `Text`. It opens the Item Page. */
-export function ItemLink({ itemId, variant }) {
+function ItemLink({ itemId, variant }) {
   const styles = useLinkStyles()
   const openPage = useOpenPage()
 

@@ -1,4 +1,4 @@
-import { ScrollView, View } from 'react-native'
+import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { useLayout } from '../../context/LayoutContext'
@@ -52,17 +52,11 @@ function NavigationRail(tabProps) {
   const insets = useSafeAreaInsets()
 
   return (
-    <View style={[styles.rail, { paddingTop: insets.top }]}>
-      <ScrollView
-        alwaysBounceVertical={false}
-        keyboardShouldPersistTaps='handled'
-        contentContainerStyle={styles.railContent}
-      >
-        <Mark width={52} />
-        <View role='tablist' aria-orientation='vertical' style={styles.railTabs}>
-          <TabButtons {...tabProps} style={styles.railTab} selectedStyle={styles.selectedRailTab} />
-        </View>
-      </ScrollView>
+    <View style={[styles.rail, { paddingTop: insets.top + SPACING.gap, paddingBottom: insets.bottom + SPACING.gap }]}>
+      <Mark width={52} />
+      <View role='tablist' aria-orientation='vertical' style={styles.railTabs}>
+        <TabButtons {...tabProps} style={styles.railTab} selectedStyle={styles.selectedRailTab} />
+      </View>
     </View>
   )
 }
@@ -98,9 +92,15 @@ const useStyles = createStylesHook(colors => ({
   },
   barTab: { flex: 1 },
   selectedBarTab: { backgroundColor: colors.surface },
-  rail: { width: RAIL_WIDTH, backgroundColor: colors.surface },
-  railContent: { alignItems: 'center', gap: SPACING.screen, padding: SPACING.gap },
-  railTabs: { alignSelf: 'stretch', gap: SPACING.tight },
-  railTab: { height: TAB_BAR_HEIGHT, borderRadius: RADII.card },
+  rail: {
+    width: RAIL_WIDTH,
+    alignItems: 'center',
+    gap: SPACING.screen,
+    paddingHorizontal: SPACING.gap,
+    backgroundColor: colors.surface,
+  },
+  // The tabs shrink to fit the height of a phone in landscape.
+  railTabs: { flexShrink: 1, alignSelf: 'stretch', gap: SPACING.tight },
+  railTab: { flexShrink: 1, height: TAB_BAR_HEIGHT, borderRadius: RADII.card },
   selectedRailTab: { backgroundColor: colors.surfaceElevated },
 }))

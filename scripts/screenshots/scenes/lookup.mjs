@@ -1,6 +1,7 @@
 import { openMorePage, tapByRole } from '../../preview/touch.mjs'
 
 const fillBatches = (page, text) => page.getByRole('textbox', { name: 'Batches' }).fill(text)
+const openChlorine = page => tapByRole(page, 'button', /205 units/)
 const expandOptions = page => tapByRole(page, 'button', /Any of:/)
 
 export const scenes = [
@@ -11,7 +12,7 @@ export const scenes = [
   { name: 'search-no-match', path: '/search?q=zzqxzzqx' },
   { name: 'search-too-long', path: `/search?q=${'chlorine'.repeat(20)}` },
   { name: 'search-cooking', prepare: page => tapByRole(page, 'button', /^Cooking$/) },
-  { name: 'item', path: '/search?q=chlorine', prepare: page => tapByRole(page, 'button', /205 units/) },
+  { name: 'item', path: '/search?q=chlorine', prepare: openChlorine },
   { name: 'item-many-recipes', path: '/item/chromatic-metal' },
   { name: 'item-gathered', path: '/item/abyssal-crab' },
   { name: 'item-not-found', path: '/item/unknown' },
@@ -20,6 +21,7 @@ export const scenes = [
   { name: 'recipe-most-batches', path: '/recipe/refiner-54', prepare: page => fillBatches(page, '9999') },
   { name: 'recipe-invalid-batches', path: '/recipe/crafting-stasis-device', prepare: page => fillBatches(page, '0') },
   { name: 'link-not-found', path: '/unknown' },
+  { name: 'render-error', path: '/search?q=chlorine&corruptItem=chlorine', prepare: openChlorine },
   { name: 'more', prepare: page => openMorePage(page) },
   { name: 'settings', prepare: page => openMorePage(page, 'Settings') },
   { name: 'settings-sync-failed', path: '/?pinSync=offline', prepare: page => openMorePage(page, 'Settings') },
