@@ -14,7 +14,7 @@ import { TermSymbol } from './TermSymbol'
 
 function Option({ term, notation, outcome, disabled, onPress }) {
   const styles = useStyles()
-  const isFullWidth = useLayout().isLargeText && notation !== 'number'
+  const { isLargeText } = useLayout()
   const spokenTerm = getSpokenTerm(term, notation)
 
   return (
@@ -22,7 +22,12 @@ function Option({ term, notation, outcome, disabled, onPress }) {
       aria-label={outcome ? `${spokenTerm}, ${outcome.optionLabel}` : spokenTerm}
       disabled={disabled}
       onPress={onPress}
-      style={[styles.option, isFullWidth && styles.fullWidth, outcome && styles[outcome.color]]}
+      style={[
+        styles.option,
+        notation === 'number' ? styles.numberOption : styles.codeOption,
+        isLargeText && styles.largeGap,
+        outcome && styles[outcome.color],
+      ]}
     >
       {splitTerm(term, notation).map(symbol => (
         <TermSymbol
@@ -75,15 +80,17 @@ const useStyles = createStylesHook(colors => ({
   options: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.gap },
   option: {
     flexGrow: 1,
-    flexBasis: '40%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.tight,
     minHeight: 56,
-    paddingHorizontal: 0,
+    paddingHorizontal: 2,
   },
-  fullWidth: { flexBasis: '100%', gap: SPACING.screen },
+  numberOption: { flexBasis: '40%' },
+  // The codes of a puzzle have the same symbols and so the same width. They form one column when two do not fit.
+  codeOption: { minWidth: '40%' },
+  largeGap: { gap: SPACING.screen },
   success: { borderColor: colors.success },
   error: { borderColor: colors.error },
   badge: { position: 'absolute', top: -9, right: -7, borderRadius: 16, backgroundColor: colors.background },

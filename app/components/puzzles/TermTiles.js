@@ -61,7 +61,8 @@ const useStyles = createStylesHook(colors => ({
     borderRadius: 8,
     backgroundColor: colors.background,
   },
-  numberTile: { flexGrow: 1, minWidth: 36, maxWidth: '100%', minHeight: 58, paddingHorizontal: 3 },
+  // Five tiles fill a line. Fewer take only part of the free space, so a wrapped tile does not stretch across the card.
+  numberTile: { flexGrow: 1 / 5, minWidth: 36, maxWidth: '100%', minHeight: 58, paddingHorizontal: 3 },
   codeTile: { flex: 1, minHeight: 38 },
   unknown: { borderStyle: 'dashed', borderColor: colors.primary, backgroundColor: colors.surface },
   revealed: { borderColor: colors.success },
