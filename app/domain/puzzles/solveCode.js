@@ -1,13 +1,16 @@
-import { MAX_TERM_COUNT, solveSequence } from './solveSequence'
+import { solveSequence } from './solveSequence'
 
-export const MAX_CODE_TEXT_LENGTH = 200
+export const MAX_TERM_COUNT = 20
+const MAX_CODE_TEXT_LENGTH = 200
 /** With this limit no rule's answer exceeds `Number.MAX_SAFE_INTEGER`. */
 const MAX_DIGIT_COUNT = 9
 
-// The game has no negative numbers, so a dash is always a separator. So is a full stop, which every number pad has.
-const SEPARATOR_PATTERN = /[\s,.;:/|>→()[\]、。・ー−\p{Pd}]+/u
-const PLACEHOLDER_PATTERN = /[?*_x]+/giu
+// The game has no negative numbers, so a dash is a separator. So is a full stop, which every number pad has.
+const SEPARATOR_PATTERN = /[\s,.;:/|=>→()[\]、。・ー−\p{Pd}]+/u
+const PLACEHOLDER_PATTERN = /[?*#_x]+/giu
 const THOUSANDS_SEPARATOR_PATTERN = /(\d),(?=\d{3}(?!\d))/g
+/** A dash directly before a digit is a minus sign at the start of the text and after a comma. */
+const MINUS_SIGN_PATTERN = /(^|,)\s*[-−]\d/
 const DIGITS_PATTERN = /^\d+$/
 
 /** Returns the tokens of `text`, with "?" for each placeholder and without the placeholders at the end. */
@@ -27,6 +30,7 @@ function findError(text, tokens) {
     return 'Type only numbers, with a space, comma or dash between them.'
   }
   if (tokens.includes('?')) return 'Type only the numbers that come before the missing one.'
+  if (MINUS_SIGN_PATTERN.test(text)) return 'Leave out the minus sign. The game’s codes have no negative numbers.'
   if (hasDecimalPoint(text)) return 'Type whole numbers only. The game’s codes have no decimals.'
   if (tokens.some(token => token.length > MAX_DIGIT_COUNT)) {
     return `A number can have up to ${MAX_DIGIT_COUNT} digits. Put a space, comma or dash between numbers.`
@@ -51,6 +55,8 @@ export function solveCode(codeText) {
 
   // "5,040" is two numbers or one. It is read as one only if that solves the code and two does not.
   const readings = [tokens, splitTokens(text.replace(THOUSANDS_SEPARATOR_PATTERN, '$1'))]
-  const results = readings.map(terms => ({ error: null, terms, solutions: solveSequence(terms) }))
+  const results = readings
+    .filter(terms => !findError(text, terms))
+    .map(terms => ({ error: null, terms, solutions: solveSequence(terms) }))
   return results.find(result => result.solutions.length > 0) ?? results[0]
 }

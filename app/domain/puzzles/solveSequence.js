@@ -1,13 +1,9 @@
 import { findNumberRules } from './findNumberRules'
 import { explainNextNumber, getNextNumber } from './numberRules'
 import { CODE_LENGTH, explainRotation, findRotationRules, rotateTerm } from './rotationRules'
-import { UNKNOWN_TERM } from './terms'
 
 export const MIN_TERM_COUNT = 3
-export const MAX_TERM_COUNT = 20
 
-/** Every integer of up to 15 digits is exact in a double. */
-const INTEGER_PATTERN = /^-?\d{1,15}$/
 const DIGIT_CODE_PATTERN = /^\d{3,}$/
 
 function solveNumbers(terms) {
@@ -39,14 +35,11 @@ function listSolutions(terms) {
 }
 
 /**
- * Returns `[{ answer, explanation, notation }]` for the term after `sequenceTerms`: each answer once, most likely
- * first. Terms are integer strings, optionally followed by "?". Any other input has no solutions.
+ * Returns `[{ answer, explanation, notation }]` for the term after `terms`, which are strings of digits. Each answer
+ * appears once, most likely first.
  */
-export function solveSequence(sequenceTerms) {
-  const terms = sequenceTerms.at(-1) === UNKNOWN_TERM ? sequenceTerms.slice(0, -1) : sequenceTerms
-  if (terms.length < MIN_TERM_COUNT || terms.length > MAX_TERM_COUNT) return []
-  if (!terms.every(term => INTEGER_PATTERN.test(term))) return []
-
+export function solveSequence(terms) {
+  if (terms.length < MIN_TERM_COUNT) return []
   const solutions = listSolutions(terms)
   return solutions.filter(
     solution => solution === solutions.find(other => Number(other.answer) === Number(solution.answer)),

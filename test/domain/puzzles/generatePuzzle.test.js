@@ -6,7 +6,7 @@ import { findNumberRules } from '../../../app/domain/puzzles/findNumberRules'
 import { generatePuzzle, PUZZLE_KINDS } from '../../../app/domain/puzzles/generatePuzzle'
 import { GLYPH_ICONS } from '../../../app/domain/puzzles/patternPuzzles'
 import { findRotationRules } from '../../../app/domain/puzzles/rotationRules'
-import { solveSequence } from '../../../app/domain/puzzles/solveSequence'
+import { solveCode } from '../../../app/domain/puzzles/solveCode'
 import { fillUnknownTerm } from '../../../app/domain/puzzles/terms'
 
 const SEED_COUNT = 10_000
@@ -61,7 +61,7 @@ test('the answer is the only option that fits a rule', () => {
 
 test('the solver gives the answer and explanation of every sequence and digit pattern first', () => {
   const solvablePuzzles = [...puzzles.filter(puzzle => puzzle.kind === 'sequence'), ...digitPuzzles]
-  expect(solvablePuzzles.map(puzzle => solveSequence(puzzle.prompt)[0])).toMatchObject(
+  expect(solvablePuzzles.map(puzzle => solveCode(puzzle.prompt.join(' ')).solutions[0])).toMatchObject(
     solvablePuzzles.map(puzzle => ({ answer: getAnswer(puzzle), explanation: puzzle.explanation })),
   )
 })

@@ -5,6 +5,8 @@ import { solveCode } from '../../../app/domain/puzzles/solveCode'
 test.each([
   '5040,720,120,24',
   '5040, 720, 120, 24, ?',
+  '5040 720 120 24 = ?',
+  '5040 720 120 24 ###',
   '5040-720-120-24-',
   '5040 - 720 -120 - 24 - ***',
   '5040 – 720 — 120 − 24 – …',
@@ -27,6 +29,10 @@ test('reads a comma before three digits as a separator when that solves the code
   expect(solveCode('1, 2, 6, 24,120').solutions[0].answer).toBe('720')
 })
 
+test('does not join thousands into a number of more than nine digits', () => {
+  expect(solveCode('1,000,000,001 1,000,000,002 1,000,000,003').solutions).toEqual([])
+})
+
 test('solves the largest accepted numbers exactly', () => {
   expect(solveCode('1 31622 999950884').solutions[0].answer).toBe(String(31622n ** 3n))
 })
@@ -41,6 +47,8 @@ test.each([
   ['an exponent', '1e3 1e4 1e5', /^Type only numbers/],
   ['a property name', '__proto__', /^Type only numbers/],
   ['a placeholder before a number', '2 4 ? 16', /before the missing one/],
+  ['a negative first number', '-2 -4 -6', /no negative numbers/],
+  ['a negative number after a comma', '7, 3, -1', /no negative numbers/],
   ['a decimal', '1.5 3 4.5', /whole numbers/],
   ['a huge number', `1 2 ${'9'.repeat(50)}`, /up to 9 digits/],
   ['too many numbers', '1 '.repeat(21), /up to 20 numbers/],
