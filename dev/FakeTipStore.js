@@ -61,10 +61,10 @@ export class FakeTipStore {
     }
   }
 
-  /** Settles a purchase outside `buy`. Without a listener it is delivered to the next one, as at a launch. */
-  settlePurchase(productId, state = 'purchased') {
-    const purchase = { productId, state }
-    if (state === 'purchased') this.chargedProductIds.push(productId)
+  /** Completes a purchase outside `buy`. Without a listener it is delivered to the next one, as at a launch. */
+  settlePurchase(productId) {
+    const purchase = { productId, state: 'purchased' }
+    this.chargedProductIds.push(productId)
     if (this.#listeners.size === 0) this.#undeliveredPurchases.push(purchase)
     this.#listeners.forEach(listener => listener(purchase))
   }

@@ -2,8 +2,8 @@ import { observer } from 'mobx-react-lite'
 import { useEffect } from 'react'
 import { StyleSheet } from 'react-native'
 
-import { MarkBanner } from '../components/core/MarkBanner'
 import { EmptyState } from '../components/core/EmptyState'
+import { MarkBanner } from '../components/core/MarkBanner'
 import { ScrollScreen } from '../components/core/Screen'
 import { Text } from '../components/core/Text'
 import { TipTiers } from '../components/tips/TipTiers'
@@ -51,7 +51,7 @@ export const TipScreen = observer(function TipScreen() {
       <MarkBanner {...(BANNERS_BY_PURCHASE_STATE[purchases.at(-1)?.state] ?? INVITATION)} />
       <TipTiers />
       <Text variant='caption' color='textSecondary' style={styles.footnote}>
-        Each tip is a one-off payment. Every feature stays free.
+        Each tip is paid once and unlocks nothing.
       </Text>
     </ScrollScreen>
   )

@@ -2,13 +2,7 @@ import { actionBound, computed, makeObservable, observable, observableRef, runIn
 import * as v from 'valibot'
 
 import { withTimeout } from '../domain/timeout'
-import {
-  addPurchase,
-  isPending,
-  removeExpiredPurchases,
-  removePendingPurchase,
-  tipPurchaseSchema,
-} from '../domain/tips/tipPurchases'
+import { addPurchase, isPending, removeExpiredPurchases, tipPurchaseSchema } from '../domain/tips/tipPurchases'
 import { listPricedTiers } from '../domain/tips/tipTiers'
 
 export const PRODUCTS_TIMEOUT_MS = 10_000
@@ -69,13 +63,7 @@ export class TipsStore {
 
   /** Receives the purchases that settle outside `buyTip`. Returns a function that unsubscribes. */
   subscribeToPurchases() {
-    return this.#tipStore.subscribeToPurchases(({ productId, state }) => {
-      const wasPending = this.pendingProductIds.includes(productId)
-      const isDeclined = wasPending && !STORED_STATES.includes(state)
-      if (STORED_STATES.includes(state)) this.#recordPurchase(productId, state)
-      if (isDeclined) this.#savePurchases(removePendingPurchase(this.purchases, productId))
-      if (isDeclined || state === 'purchased') this.#toast.show(MESSAGES_BY_STATE[state])
-    })
+    return this.#tipStore.subscribeToPurchases(({ productId, state }) => this.#applyPurchaseState(productId, state))
   }
 
   async loadProducts() {
@@ -102,16 +90,13 @@ export class TipsStore {
 
   async #runPurchase(productId) {
     const state = await this.#tipStore.buy(productId).catch(() => 'failed')
-    if (STORED_STATES.includes(state)) this.#recordPurchase(productId, state)
+    this.#applyPurchaseState(productId, state)
+  }
+
+  #applyPurchaseState(productId, state) {
     this.#toast.show(MESSAGES_BY_STATE[state])
-  }
-
-  #recordPurchase(productId, state) {
-    this.#savePurchases(addPurchase(this.purchases, { productId, state, at: new Date().toISOString() }))
-  }
-
-  #savePurchases(purchases) {
-    this.setPurchases(purchases)
+    if (!STORED_STATES.includes(state)) return
+    this.setPurchases(addPurchase(this.purchases, { productId, state, at: new Date().toISOString() }))
     this.#records.save(TIPS_RECORD, this.purchases)
   }
 }

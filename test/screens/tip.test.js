@@ -18,6 +18,14 @@ test('says that tips unlock nothing', async () => {
   expect(screen.getByText(/Tips unlock nothing/)).toBeVisible()
 })
 
+test('still says that a tip unlocks nothing after a tip', async () => {
+  await openTipPage('purchased')
+
+  await pressButton(/^Small tip/)
+
+  expect(screen.getByText(/unlocks nothing/)).toBeVisible()
+})
+
 test('disables the tiers while their prices load', async () => {
   await openTipPage('slow')
 
@@ -30,6 +38,16 @@ test('shows the prices of a slow store when they arrive', async () => {
   await advanceTime(FAKE_TIP_DELAY_MS)
 
   expect(screen.getByRole('button', { name: 'Large tip, The whole pot, £7.99' })).toBeEnabled()
+})
+
+test('keeps the known prices while a second visit reloads them', async () => {
+  const { tipStore } = await openTipPage('purchased')
+  await pressButton('Back')
+  tipStore.scenario = 'slow'
+
+  await pressButton(/^Tip,/)
+
+  expect(listEnabledTiers()).toHaveLength(3)
 })
 
 test('Retry loads the tiers once the store is available', async () => {

@@ -6,8 +6,8 @@ import { TipTierCard } from './TipTierCard'
 
 /** The tiers are drawn before their prices load, so that the page does not move when they do. */
 export const TipTiers = observer(function TipTiers() {
-  const { productStatus, pricedTiers, activeProductId, pendingProductIds, buyTip } = useStores().tips
-  const isLoading = productStatus !== 'ready'
+  const { pricedTiers, activeProductId, pendingProductIds, buyTip } = useStores().tips
+  const isLoading = pricedTiers.length === 0
 
   function getStatusText(productId) {
     if (isLoading) return 'Getting the price…'

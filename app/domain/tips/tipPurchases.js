@@ -1,6 +1,6 @@
 import * as v from 'valibot'
 
-/** iOS reports nothing when a pending purchase is declined, so a pending purchase is forgotten after this time. */
+/** `tipStore` reports nothing when a pending purchase is declined, so a pending purchase expires after this time. */
 export const PENDING_EXPIRY_MS = 24 * 60 * 60 * 1000
 export const MAX_PURCHASE_COUNT = 20
 
@@ -14,13 +14,10 @@ export function isPending(purchase) {
   return purchase.state === 'pending'
 }
 
-export function removePendingPurchase(purchases, productId) {
-  return purchases.filter(purchase => !(isPending(purchase) && purchase.productId === productId))
-}
-
 /** Appends `purchase`, which replaces a pending purchase of the same product. */
 export function addPurchase(purchases, purchase) {
-  return [...removePendingPurchase(purchases, purchase.productId), purchase].slice(-MAX_PURCHASE_COUNT)
+  const keptPurchases = purchases.filter(other => !isPending(other) || other.productId !== purchase.productId)
+  return [...keptPurchases, purchase].slice(-MAX_PURCHASE_COUNT)
 }
 
 /** A timestamp far in the future, left by a wrong clock, also counts as expired. */
