@@ -28,7 +28,8 @@ export const GuideChapterScreen = observer(function GuideChapterScreen({ route, 
       buildChapterRows(catalog, listSections(dataset.guide, chapterId), { nameLang, refinerSize, expandedRankingIds }),
     [catalog, dataset, chapterId, nameLang, refinerSize, expandedRankingIds],
   )
-  const [initialRowIndex] = useState(() => (sectionId ? rows.findIndex(row => row.key === sectionId) : undefined))
+  const sectionRowIndex = rows.findIndex(row => row.key === sectionId)
+  const [isScrollPending, setIsScrollPending] = useState(sectionRowIndex > 0)
 
   const renderRow = useCallback(
     ({ item: row }) => (
@@ -41,12 +42,13 @@ export const GuideChapterScreen = observer(function GuideChapterScreen({ route, 
     [],
   )
 
-  // `initialScrollIndex` estimates the heights of the rows above it, and can miss. `scrollToIndex` measures those
-  // rows, after which the offset of the row is exact.
-  async function alignInitialRow() {
-    if (!initialRowIndex) return
-    await listRef.current?.scrollToIndex({ index: initialRowIndex, animated: false })
-    listRef.current?.scrollToOffset({ offset: listRef.current.getLayout(initialRowIndex).y, animated: false })
+  // In FlashList 2.0, `initialScrollIndex` leaves the rows after the index at stale offsets, where they can overlap it.
+  // `scrollToIndex` measures the rows above the section, after which its offset is exact.
+  async function scrollToSection() {
+    if (!isScrollPending) return
+    await listRef.current?.scrollToIndex({ index: sectionRowIndex, animated: false })
+    listRef.current?.scrollToOffset({ offset: listRef.current.getLayout(sectionRowIndex).y, animated: false })
+    setIsScrollPending(false)
   }
 
   const nextChapter = getNextChapter(chapterId)
@@ -62,19 +64,22 @@ export const GuideChapterScreen = observer(function GuideChapterScreen({ route, 
 
   return (
     <Screen title={getChapter(chapterId).title}>
-      <RowList
-        listRef={listRef}
-        rows={rows}
-        renderItem={renderRow}
-        initialScrollIndex={initialRowIndex}
-        onLoad={alignInitialRow}
-        maintainVisibleContentPosition={MAINTAIN_POSITION}
-        ListFooterComponent={footer}
-      />
+      <View style={[styles.list, isScrollPending && styles.hidden]}>
+        <RowList
+          listRef={listRef}
+          rows={rows}
+          renderItem={renderRow}
+          onLoad={scrollToSection}
+          maintainVisibleContentPosition={MAINTAIN_POSITION}
+          ListFooterComponent={footer}
+        />
+      </View>
     </Screen>
   )
 })
 
 const styles = StyleSheet.create({
+  list: { flex: 1 },
+  hidden: { opacity: 0 },
   footer: { paddingTop: SPACING.section },
 })
