@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react-lite'
-import { useState } from 'react'
+import { useDeferredValue, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { CombineResults } from '../components/combine/CombineResults'
@@ -40,16 +40,22 @@ const IngredientField = observer(function IngredientField({ combine }) {
   )
 })
 
-export const CombineScreen = observer(function CombineScreen({ route }) {
+const CombineList = observer(function CombineList({ combine }) {
+  // The field is drawn first. The list follows in a render that the next keystroke can interrupt.
+  const query = useDeferredValue(combine.hasQuery ? combine.query : null)
+  return query ? <IngredientPicker combine={combine} query={query} /> : <CombineResults combine={combine} />
+})
+
+export function CombineScreen({ route }) {
   const combine = useCombineStore(route.params?.itemId)
 
   return (
     <Screen title='Combine'>
       <IngredientField combine={combine} />
-      {combine.hasQuery ? <IngredientPicker combine={combine} /> : <CombineResults combine={combine} />}
+      <CombineList combine={combine} />
     </Screen>
   )
-})
+}
 
 const styles = StyleSheet.create({
   field: { paddingHorizontal: SPACING.screen, paddingVertical: SPACING.gap },

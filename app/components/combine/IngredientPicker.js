@@ -30,10 +30,9 @@ const IngredientOption = observer(function IngredientOption({ combine, itemId })
   )
 })
 
-/** The ingredients that match the query of `combine`. A press adds one to the held items, or removes it. */
-export const IngredientPicker = observer(function IngredientPicker({ combine }) {
+/** The ingredients that match `query`. A press adds one to the held items of `combine`, or removes it. */
+export const IngredientPicker = observer(function IngredientPicker({ combine, query }) {
   const { searchIndex } = useStores().search
-  const { query } = combine
   const listRef = useRef(null)
   const { items, isApproximate } = useMemo(() => searchIngredients(searchIndex, query), [searchIndex, query])
   const rows = useMemo(() => items.map(createItemRow), [items])

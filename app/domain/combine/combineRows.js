@@ -25,11 +25,11 @@ function createMatchRow(catalog, match) {
 }
 
 /** Returns the non-empty sections. Recipes that lack two items appear only if none lacks just one. */
-function listSections({ completeMatches, partialMatches, distantMatches }) {
+function listSections({ completeMatches, oneMissingMatches, twoMissingMatches }) {
   const incompleteSection =
-    partialMatches.length > 0
-      ? { title: 'One item short', matches: partialMatches }
-      : { title: 'Two items short', matches: distantMatches }
+    oneMissingMatches.length > 0
+      ? { title: 'One item short', matches: oneMissingMatches }
+      : { title: 'Two items short', matches: twoMissingMatches }
   return [{ title: 'Make now', matches: completeMatches }, incompleteSection].filter(
     ({ matches }) => matches.length > 0,
   )

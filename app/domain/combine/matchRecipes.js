@@ -79,8 +79,8 @@ export function listMissingItemIds(match) {
 
 /**
  * Matches every recipe that takes one of `heldItemIds`. Returns three lists, each with the best margin first:
- * `completeMatches` need only held items, `partialMatches` lack one item, which all their `missingInputs` name, and
- * `distantMatches` lack two. An any-of is priced by its cheapest held option.
+ * `completeMatches` need only held items, `oneMissingMatches` lack one item, which all their `missingInputs` name, and
+ * `twoMissingMatches` lack two. An any-of is priced by its cheapest held option.
  */
 export function matchHeldItems(catalog, heldItemIds) {
   const heldIds = new Set(heldItemIds)
@@ -94,7 +94,7 @@ export function matchHeldItems(catalog, heldItemIds) {
   const matchesByMissingCount = groupByKeys(sortedMatches, match => [listMissingItemIds(match).length])
   return {
     completeMatches: matchesByMissingCount.get(0) ?? [],
-    partialMatches: matchesByMissingCount.get(1) ?? [],
-    distantMatches: matchesByMissingCount.get(2) ?? [],
+    oneMissingMatches: matchesByMissingCount.get(1) ?? [],
+    twoMissingMatches: matchesByMissingCount.get(2) ?? [],
   }
 }

@@ -16,9 +16,12 @@ export function suggestFirstItemIds(catalog) {
   return selectHighest(commonIds, SUGGESTION_COUNT, itemId => getConsumingRecipes(catalog, itemId).length)
 }
 
-/** Returns the ids of the items that the most `partialMatches` lack or, without any, the most `distantMatches`. */
-export function suggestNextItemIds({ partialMatches, distantMatches }) {
-  const matchesByItemId = groupByKeys(partialMatches.length > 0 ? partialMatches : distantMatches, listMissingItemIds)
+/** Returns the ids of the items that the most `oneMissingMatches` lack or, without any, the most `twoMissingMatches`. */
+export function suggestNextItemIds({ oneMissingMatches, twoMissingMatches }) {
+  const matchesByItemId = groupByKeys(
+    oneMissingMatches.length > 0 ? oneMissingMatches : twoMissingMatches,
+    listMissingItemIds,
+  )
   return selectHighest(matchesByItemId.keys(), SUGGESTION_COUNT, itemId => matchesByItemId.get(itemId).length)
 }
 

@@ -13,6 +13,7 @@ async function holdItems(page, ...names) {
   for (const name of names) {
     await getField(page).fill(name)
     await tapByRole(page, 'checkbox')
+    await page.getByRole('heading', { name: 'You hold' }).waitFor()
   }
 }
 

@@ -66,9 +66,9 @@ describe('matchHeldItems', () => {
     )
   })
 
-  test('adding the missing item completes each partial match', () => {
+  test('adding the missing item completes each match that lacks one', () => {
     const heldItemIds = ['oxygen', 'cream', 'pie-case']
-    const incompleteMatches = matchHeldItems(catalog, heldItemIds).partialMatches.filter(match => {
+    const incompleteMatches = matchHeldItems(catalog, heldItemIds).oneMissingMatches.filter(match => {
       const { completeMatches } = matchHeldItems(catalog, [...heldItemIds, match.missingInputs[0].itemId])
       return !findMatch(completeMatches, match.recipe.id)
     })
@@ -101,8 +101,8 @@ describe('matchHeldItems', () => {
     expect(findMatch(completeMatches, 'cooking-1296').optionIds).toEqual(Array(3).fill('pondskipper'))
   })
 
-  test('a recipe that lacks two items is a distant match', () => {
-    const [match] = matchHeldItems(catalog, ['quantum-processor']).distantMatches
+  test('a match that lacks two items names both', () => {
+    const [match] = matchHeldItems(catalog, ['quantum-processor']).twoMissingMatches
     expect(listMissingItemIds(match)).toEqual(['cryogenic-chamber', 'iridesite'])
   })
 })
