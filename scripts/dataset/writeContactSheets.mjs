@@ -2,13 +2,13 @@
 import { mkdirSync, readFileSync, rmSync } from 'node:fs'
 import { createRequire } from 'node:module'
 import path from 'node:path'
-import { chromium } from 'playwright-core'
-import which from 'which'
 
+import { launchChromium } from '../preview/chromium.mjs'
+import { buildDirectory } from '../preview/paths.mjs'
 import { GLYPH_FONT_MODULE, GLYPH_MAP, SYMBOL_ICON_KEYS } from './icons.js'
 import { readDataset } from './readDataset.js'
 
-const OUTPUT_DIRECTORY = path.join(import.meta.dirname, '../../build/contact-sheets')
+const OUTPUT_DIRECTORY = path.join(buildDirectory, 'contact-sheets')
 const SYMBOL_FONT_MODULE = '@expo-google-fonts/eb-garamond/700Bold/EBGaramond_700Bold.ttf'
 const COLUMN_COUNT = 8
 const ROW_COUNT = 16
@@ -58,7 +58,7 @@ const sortedItems = groups.flatMap(group => items.filter(item => item.group === 
 rmSync(OUTPUT_DIRECTORY, { recursive: true, force: true })
 mkdirSync(OUTPUT_DIRECTORY, { recursive: true })
 
-const browser = await chromium.launch({ executablePath: which.sync('chromium') })
+const browser = await launchChromium()
 try {
   const page = await browser.newPage({ viewport: VIEWPORT })
   for (let offset = 0; offset < sortedItems.length; offset += ITEMS_PER_SHEET) {
