@@ -29,7 +29,7 @@ export const PlanScreen = observer(function PlanScreen() {
       <ScrollScreen title='Plan'>
         <EmptyState
           title='Nothing planned yet'
-          message='Tap “Add to plan” on any item to see what to gather and the order to make it in.'
+          message='Tap “Add to plan” on any item to see what to gather and what to make first.'
           action={{ label: 'Find an item', icon: 'magnify', onPress: openSearch }}
         />
       </ScrollScreen>

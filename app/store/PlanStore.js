@@ -89,7 +89,7 @@ export class PlanStore {
   }
 
   findTarget(itemId) {
-    return planState.findTarget(this.state, itemId)
+    return planState.findTarget(this.request, itemId)
   }
 
   /** The computed value notifies only the row whose material changed. */
@@ -113,8 +113,8 @@ export class PlanStore {
     this.isTargetListExpanded = !this.isTargetListExpanded
   }
 
-  addTarget(target) {
-    this.#saveState(planState.addTarget(this.state, target))
+  addTarget(target, inputChoices) {
+    this.#saveState(planState.addTarget(this.state, target, inputChoices))
   }
 
   setTargetQty(itemId, qty) {

@@ -37,10 +37,11 @@ test.each([
   expect(screen.getByRole('heading', { name: sectionTitle })).toBeVisible()
 })
 
-test('a section link opens its chapter there, without mounting the start', async () => {
+test('a section link opens its chapter there', async () => {
   await renderApp()
 
   await openGuideAt('Old advice to ignore')
+  await advanceTime()
 
   expect(screen.getByRole('heading', { name: 'Old advice to ignore' })).toBeVisible()
   expect(screen.queryByRole('heading', { name: 'The three refiners' })).toBeNull()
@@ -78,13 +79,16 @@ test('"Show more" extends a ranking', async () => {
   expect(listRecipeRows().length).toBeGreaterThan(5)
 })
 
-test('a tree is added to the plan', async () => {
-  await openOnlySection('flour-and-dough')
+test.each([
+  ['flour-and-dough', '1 Heptaploid Wheat'],
+  ['nanites-from-junk', '5 Residual Goop'],
+])('the plan for the tree in %s gathers its leaf, %s', async (sectionId, materialName) => {
+  await openOnlySection(sectionId)
 
   await pressButton('Add to plan')
   await openMorePage('Plan')
 
-  expect(screen.getByRole('checkbox', { name: /Heptaploid Wheat/ })).toBeVisible()
+  expect(screen.getByRole('checkbox', { name: materialName })).toBeVisible()
 })
 
 test('the end of a chapter leads to the next one', async () => {

@@ -55,6 +55,16 @@ test('adding a target with a recipe replaces the choice for that item', async ()
   expect(plan.result.materials).toEqual([{ itemId: 'salt', qty: 4 }])
 })
 
+test('the input choices of a new target do not replace an existing choice', async () => {
+  const plan = await loadStore()
+  plan.addTarget({ itemId: 'pastry', qty: 1 })
+  plan.setChoice('cream', GATHER)
+
+  plan.addTarget({ itemId: 'churned-butter', qty: 1 }, { cream: { recipeId: 'cooking-42', optionIds: ['wild-milk'] } })
+
+  expect(plan.state.choices).toEqual({ cream: GATHER })
+})
+
 test('choosing the default again leaves no choice', async () => {
   const plan = await createCheckedStore()
   plan.setChoice('carbon', { recipeId: 'refiner-14', optionIds: ['oxygen'] })

@@ -2,26 +2,26 @@ import { StyleSheet, View } from 'react-native'
 
 import { SPACING } from '../../style/tokens'
 import { Button } from '../core/Button'
-import { SegmentedControl } from '../core/SegmentedControl'
 import { LinkedText } from '../item/LinkedText'
 import { AddToPlanButton } from '../plan/AddToPlanButton'
 import { ItemTree } from '../plan/ItemTree'
 import { RecipeRow } from '../recipe/RecipeRow'
 import { RankingEntry } from './RankingEntry'
+import { RefinerSizeFilter } from './RefinerSizeFilter'
 import { SectionTitle } from './SectionTitle'
 
-const REFINER_SIZE_OPTIONS = [
-  { value: 1, label: 'Portable' },
-  { value: 2, label: 'Medium' },
-  { value: 3, label: 'Large' },
-]
-
-function GuideTree({ node, recipeId }) {
+function GuideTree({ node, recipeId, inputChoices }) {
   return (
     <View style={styles.tree}>
       <ItemTree node={node} />
       <View style={styles.treeAction}>
-        <AddToPlanButton itemId={node.itemId} qty={node.qty} recipeId={recipeId} variant='secondary' />
+        <AddToPlanButton
+          itemId={node.itemId}
+          qty={node.qty}
+          recipeId={recipeId}
+          inputChoices={inputChoices}
+          variant='secondary'
+        />
       </View>
     </View>
   )
@@ -40,14 +40,7 @@ function renderContent({ type, key, ...rowProps }, { onSelectRefinerSize, onExpa
     case 'rankingEntry':
       return <RankingEntry {...rowProps} />
     case 'refinerFilter':
-      return (
-        <SegmentedControl
-          label='Refiner size'
-          options={REFINER_SIZE_OPTIONS}
-          value={rowProps.refinerSize}
-          onChange={onSelectRefinerSize}
-        />
-      )
+      return <RefinerSizeFilter {...rowProps} onSelect={onSelectRefinerSize} />
     case 'showMore':
       return (
         <Button

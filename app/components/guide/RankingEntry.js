@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native'
 
 import { SPACING } from '../../style/tokens'
-import { RecipeRow } from '../recipe/RecipeRow'
 import { ProgressBar } from '../core/ProgressBar'
 import { Text } from '../core/Text'
+import { RecipeRow } from '../recipe/RecipeRow'
 
 /** Keeps the bar of a tiny score visible. */
 const MIN_FRACTION = 0.02

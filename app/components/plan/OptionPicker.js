@@ -55,6 +55,7 @@ export const OptionPicker = observer(function OptionPicker({ optionIds, selected
         <View style={styles.content}>
           <SearchField
             label={`Search ${formatCount(optionIds.length, 'option')}`}
+            placeholder='Search'
             value={query}
             onChangeText={changeQuery}
           />

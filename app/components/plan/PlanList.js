@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list'
 import { observer } from 'mobx-react-lite'
-import { useCallback, useRef } from 'react'
+import { memo, useCallback, useDeferredValue, useRef } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { useStores } from '../../context/StoreContext'
@@ -24,7 +24,7 @@ function renderRowContent(row, onEdit) {
   switch (row.type) {
     case 'target':
       // The key stops a recycled cell from showing the text that was typed for another target.
-      return <TargetRow key={row.key} itemId={row.target.itemId} qty={row.target.qty} onEdit={onEdit} />
+      return <TargetRow key={row.key} itemId={row.itemId} onEdit={onEdit} />
     case 'targetToggle':
       return <TargetListToggle />
     case 'viewControl':
@@ -52,9 +52,7 @@ function renderRowContent(row, onEdit) {
   }
 }
 
-/** The targets and the selected view as one virtualised list. `onEdit(itemId)` must keep its identity. */
-export const PlanList = observer(function PlanList({ onEdit }) {
-  const { rows } = useStores().plan
+const PlanRowList = memo(function PlanRowList({ rows, onEdit }) {
   const listRef = useRef(null)
   const scrollProps = useScrollProps(listRef)
 
@@ -80,6 +78,13 @@ export const PlanList = observer(function PlanList({ onEdit }) {
       {...scrollProps}
     />
   )
+})
+
+/** The targets and the selected view as one virtualised list. `onEdit(itemId)` must keep its identity. */
+export const PlanList = observer(function PlanList({ onEdit }) {
+  // Each control reads the store and is drawn first. The rows follow in an interruptible render.
+  const rows = useDeferredValue(useStores().plan.rows)
+  return <PlanRowList rows={rows} onEdit={onEdit} />
 })
 
 const styles = StyleSheet.create({

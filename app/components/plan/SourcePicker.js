@@ -25,7 +25,6 @@ const AnyOfMenu = observer(function AnyOfMenu({ production, optionIdsByInput, on
 
   return (
     <View style={styles.menu}>
-      {' '}
       <MenuList>
         {optionIdsByInput.map(
           (optionIds, inputIndex) =>

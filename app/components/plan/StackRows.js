@@ -15,13 +15,13 @@ import { EditItemButton } from './EditItemButton'
 import { StackLabel } from './StackLabel'
 
 /** A quantity of an item. It opens the Item Page unless `touchableProps` has its own `role` and `onPress`. */
-export const StackRow = observer(function StackRow({ stack, caption, leading, isStruck, onEdit, ...touchableProps }) {
+export const StackRow = observer(function StackRow({ stack, caption, leading, isChecked, onEdit, ...touchableProps }) {
   const { itemId } = stack
   const { isLargeText } = useLayout()
   const openPage = useOpenPage()
   const { name, langCode } = useItemName(itemId)
   const quantity = formatNumber(stack.qty)
-  const color = isStruck ? 'textSecondary' : 'text'
+  const color = isChecked ? 'textSecondary' : 'text'
 
   return (
     <View style={styles.row}>
@@ -41,7 +41,7 @@ export const StackRow = observer(function StackRow({ stack, caption, leading, is
           stack={stack}
           caption={caption}
           quantityProps={{ variant: 'bodyBold', color }}
-          nameProps={{ color, style: isStruck && styles.struck }}
+          nameProps={{ color, style: isChecked && styles.strikethrough }}
         />
       </Touchable>
       <EditItemButton itemId={itemId} onEdit={onEdit} />
@@ -65,7 +65,7 @@ export const MaterialRow = observer(function MaterialRow({ stack, caption, onEdi
       aria-checked={isChecked}
       stack={stack}
       caption={caption}
-      isStruck={isChecked}
+      isChecked={isChecked}
       leading={
         <Icon
           name={isChecked ? 'check-circle' : 'circle-outline'}
@@ -83,5 +83,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   content: { flex: 1, paddingVertical: SPACING.tight },
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gap },
-  struck: { textDecorationLine: 'line-through' },
+  strikethrough: { textDecorationLine: 'line-through' },
 })

@@ -26,13 +26,16 @@ function estimateTitleWidth(name, fontScale) {
 }
 
 /** A target with its quantity. The stepper wraps below a name that does not fit beside it. */
-export const TargetRow = observer(function TargetRow({ itemId, qty, onEdit }) {
+export const TargetRow = observer(function TargetRow({ itemId, onEdit }) {
   const { plan } = useStores()
   const { isLargeText } = useLayout()
   const { fontScale } = useWindowDimensions()
   const removeWithUndo = useUndoableRemoval()
   const { name } = useItemName(itemId)
+  const target = plan.findTarget(itemId)
 
+  // The list's rows are deferred, so the row of a removed target renders once more.
+  if (!target) return null
   return (
     <Card style={[styles.card, !isLargeText && styles.row]}>
       <Touchable
@@ -43,7 +46,7 @@ export const TargetRow = observer(function TargetRow({ itemId, qty, onEdit }) {
         <ItemTile itemId={itemId} size={TILE_SIZES.medium} />
         <ItemName itemId={itemId} variant='bodyBold' style={styles.name} />
       </Touchable>
-      <Stepper label={`${name} quantity`} value={qty} onChange={newQty => plan.setTargetQty(itemId, newQty)} />
+      <Stepper label={`${name} quantity`} value={target.qty} onChange={qty => plan.setTargetQty(itemId, qty)} />
       <IconButton
         icon='close'
         size={20}

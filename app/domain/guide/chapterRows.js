@@ -1,7 +1,16 @@
 import { selectLocalizedText } from '../language/localizedText'
 import { resolveFigures } from './figures'
 import { buildRankingRows } from './rankingRows'
-import { addTreeQuantities, findNodeRecipe } from './trees'
+import { addTreeQuantities, collectInputChoices, findNodeRecipe } from './trees'
+
+function createTreeRow(catalog, block) {
+  return {
+    type: 'tree',
+    node: addTreeQuantities(catalog, block),
+    recipeId: findNodeRecipe(catalog, block).id,
+    inputChoices: collectInputChoices(catalog, block),
+  }
+}
 
 function buildBlockRows(catalog, block, options) {
   switch (block.kind) {
@@ -10,7 +19,7 @@ function buildBlockRows(catalog, block, options) {
       return [{ type: 'text', text: resolveFigures(catalog, text), langCode }]
     }
     case 'tree':
-      return [{ type: 'tree', node: addTreeQuantities(catalog, block), recipeId: findNodeRecipe(catalog, block).id }]
+      return [createTreeRow(catalog, block)]
     case 'recipe':
       return [{ type: 'recipe', recipe: catalog.recipesById.get(block.recipeId) }]
     case 'ranking':

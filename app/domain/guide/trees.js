@@ -1,5 +1,6 @@
 import { getProducingRecipes } from '../catalog/catalog'
 import { getOptionIds } from '../catalog/ingredients'
+import { isDefaultChoice } from '../plan/production'
 
 /** Returns the best recipe that makes the node's item from its `children`, which are in input order. */
 export function findNodeRecipe(catalog, { itemId, children }) {
@@ -19,4 +20,19 @@ export function addTreeQuantities(catalog, node, qty = 1) {
     addTreeQuantities(catalog, child, inputs[index].qty * batchCount),
   )
   return { itemId: node.itemId, qty, children }
+}
+
+/** Returns the plan choices, by item id, for the nodes below `node` that a default plan would not make as shown. */
+export function collectInputChoices(catalog, node) {
+  const choices = {}
+  for (const child of node.children) {
+    if (child.children.length === 0) continue
+    const choice = {
+      recipeId: findNodeRecipe(catalog, child).id,
+      optionIds: child.children.map(({ itemId }) => itemId),
+    }
+    if (!isDefaultChoice(catalog, child.itemId, choice)) choices[child.itemId] = choice
+    Object.assign(choices, collectInputChoices(catalog, child))
+  }
+  return choices
 }

@@ -1,4 +1,3 @@
-import { buildPlan } from './buildPlan'
 import { ItemCounter } from './ItemCounter'
 import { countBatches } from './production'
 
@@ -31,12 +30,6 @@ export function buildPlanTrees(plan, targets) {
   }
 
   return targets.map(({ itemId, qty }) => createNode(itemId, qty))
-}
-
-/** Returns the tree of the default plan for one target. `qty` and `recipeId` are optional. */
-export function buildItemTree(catalog, { itemId, qty = 1, recipeId }) {
-  const targets = [{ itemId, qty, recipeId }]
-  return buildPlanTrees(buildPlan(catalog, { targets }), targets)[0]
 }
 
 /** Returns `{ key, node, parentId, depth, maxDepth }` for each node, in display order. `key` is the node's path. */

@@ -32,7 +32,7 @@ function createMaterialRows({ materials, steps }) {
 
 export function buildTargetRows(targets, isExpanded) {
   const visibleTargets = isExpanded ? targets : targets.slice(0, COLLAPSED_TARGET_COUNT)
-  const rows = visibleTargets.map(target => ({ type: 'target', key: `target:${target.itemId}`, target }))
+  const rows = visibleTargets.map(({ itemId }) => ({ type: 'target', key: `target:${itemId}`, itemId }))
   if (targets.length > COLLAPSED_TARGET_COUNT) rows.push({ type: 'targetToggle', key: 'targetToggle' })
   return [...rows, { type: 'viewControl', key: 'viewControl' }]
 }
@@ -46,7 +46,7 @@ export function buildGatherRows(plan) {
 }
 
 export function buildStepRows(catalog, plan) {
-  if (plan.steps.length === 0) return [createNoteRow('Nothing to make: you gather or already have all of it.')]
+  if (plan.steps.length === 0) return [createNoteRow('Nothing to make: you gather or already have everything.')]
   return [
     createNoteRow(formatStepTotals(catalog, plan.steps)),
     ...describeSteps(plan).map(step => ({ type: 'step', key: `step:${step.number}`, step })),

@@ -1,5 +1,5 @@
 import { MAX_QUANTITY } from '../quantity'
-import { createChoice, createProduction, selectRecipe } from './production'
+import { isDefaultChoice } from './production'
 
 /** The input of `buildPlan`, and `checkedQuantities`: the quantity at which each material was checked. */
 export const EMPTY_PLAN_STATE = { targets: [], choices: {}, heldQuantities: {}, checkedQuantities: {} }
@@ -30,8 +30,11 @@ export function removeTarget(state, itemId) {
   return { ...state, targets: state.targets.filter(target => target.itemId !== itemId) }
 }
 
-/** Adds `qty` to a target, up to `MAX_QUANTITY`, and moves it to the front. A `recipeId` replaces its recipe. */
-export function addTarget(state, { itemId, qty, recipeId }) {
+/**
+ * Adds `qty` to a target, up to `MAX_QUANTITY`, and moves it to the front. A `recipeId` replaces its recipe.
+ * `inputChoices`, by item id, apply to the items that have no choice yet.
+ */
+export function addTarget(state, { itemId, qty, recipeId }, inputChoices = {}) {
   const previousTarget = findTarget(state, itemId)
   const target = {
     itemId,
@@ -42,7 +45,7 @@ export function addTarget(state, { itemId, qty, recipeId }) {
   return {
     ...state,
     targets: [target, ...removeTarget(state, itemId).targets],
-    choices: replacesChoice ? omitItem(state.choices, itemId) : state.choices,
+    choices: { ...inputChoices, ...(replacesChoice ? omitItem(state.choices, itemId) : state.choices) },
   }
 }
 
@@ -52,12 +55,8 @@ export function setTargetQty(state, itemId, qty) {
 
 /** Stores `choice` only if it differs from the item's default. */
 export function setChoice(catalog, state, itemId, choice) {
-  const initialRecipe = selectRecipe(catalog, itemId, findTarget(state, itemId))
-  const initialChoice = createChoice(initialRecipe && createProduction(initialRecipe))
-  const isInitial =
-    choice.recipeId === initialChoice.recipeId &&
-    choice.optionIds.every((optionId, index) => optionId === initialChoice.optionIds[index])
-  return { ...state, choices: isInitial ? omitItem(state.choices, itemId) : { ...state.choices, [itemId]: choice } }
+  const isDefault = isDefaultChoice(catalog, itemId, choice, findTarget(state, itemId))
+  return { ...state, choices: isDefault ? omitItem(state.choices, itemId) : { ...state.choices, [itemId]: choice } }
 }
 
 export function setHeldQty(state, itemId, qty) {

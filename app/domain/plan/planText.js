@@ -43,9 +43,7 @@ export function formatStepTotals(catalog, steps) {
 /** Returns the toast message for adding `addedQty` to a target that had `previousQty`. */
 export function formatAddedMessage(itemName, previousQty, addedQty) {
   const totalQty = previousQty + addedQty
-  if (totalQty > MAX_QUANTITY) {
-    return `${formatNumber(totalQty)} is over the limit for one item. Plan now has ${formatNumber(MAX_QUANTITY)} ${itemName}.`
-  }
+  if (totalQty > MAX_QUANTITY) return `Plan is at its limit of ${formatNumber(MAX_QUANTITY)} ${itemName}`
   if (previousQty > 0) return `Plan now has ${formatNumber(totalQty)} ${itemName}`
   return `Added ${formatNumber(addedQty)} ${itemName}`
 }

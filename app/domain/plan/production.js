@@ -45,3 +45,10 @@ export function getResolvedRecipe({ recipe, inputs }) {
 export function createChoice(production) {
   return { recipeId: production?.recipe.id ?? null, optionIds: production?.inputs.map(input => input.itemId) ?? [] }
 }
+
+/** True if `choice` selects what a plan does for `itemId` without a choice. `target` is optional. */
+export function isDefaultChoice(catalog, itemId, choice, target) {
+  const defaultRecipe = selectRecipe(catalog, itemId, target)
+  const { recipeId, optionIds } = createChoice(defaultRecipe && createProduction(defaultRecipe))
+  return choice.recipeId === recipeId && choice.optionIds.every((optionId, index) => optionId === optionIds[index])
+}

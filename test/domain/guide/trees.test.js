@@ -1,4 +1,4 @@
-import { addTreeQuantities, findNodeRecipe } from '../../../app/domain/guide/trees'
+import { addTreeQuantities, collectInputChoices, findNodeRecipe } from '../../../app/domain/guide/trees'
 import { catalog } from '../../support/catalog'
 
 const createNode = (itemId, ...children) => ({ itemId, children })
@@ -15,4 +15,14 @@ test('quantities multiply down the tree', () => {
 test('quantities round up to whole batches', () => {
   const tree = createNode('creature-pellets', createNode('carbon'))
   expect(addTreeQuantities(catalog, tree, 7).children[0].qty).toBe(120)
+})
+
+test('a tree that equals the default plan has no input choices', () => {
+  const tree = createNode('churned-butter', createNode('cream', createNode('fresh-milk')))
+  expect(collectInputChoices(catalog, tree)).toEqual({})
+})
+
+test('a node with another any-of option has an input choice', () => {
+  const tree = createNode('churned-butter', createNode('cream', createNode('wild-milk')))
+  expect(collectInputChoices(catalog, tree)).toEqual({ cream: { recipeId: 'cooking-42', optionIds: ['wild-milk'] } })
 })

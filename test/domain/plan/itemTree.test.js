@@ -1,9 +1,11 @@
-import { buildItemTree, flattenTree } from '../../../app/domain/plan/itemTree'
+import { buildPlan } from '../../../app/domain/plan/buildPlan'
+import { buildPlanTrees, flattenTree } from '../../../app/domain/plan/itemTree'
 import { catalog } from '../../support/catalog'
 
 function formatTree(target) {
-  const entries = flattenTree(buildItemTree(catalog, target))
-  return entries.map(({ node, depth }) => `${'  '.repeat(depth)}${node.qty} ${node.itemId}`)
+  const targets = [target]
+  const [tree] = buildPlanTrees(buildPlan(catalog, { targets }), targets)
+  return flattenTree(tree).map(({ node, depth }) => `${'  '.repeat(depth)}${node.qty} ${node.itemId}`)
 }
 
 test('a tree spans crafting and refining', () => {
@@ -16,7 +18,7 @@ test('a tree spans crafting and refining', () => {
 })
 
 test('a child has the quantity of whole batches', () => {
-  expect(formatTree({ itemId: 'creature-pellets' })).toEqual(['1 creature-pellets', '  60 carbon'])
+  expect(formatTree({ itemId: 'creature-pellets', qty: 1 })).toEqual(['1 creature-pellets', '  60 carbon'])
 })
 
 test('the starting stock of a recipe that consumes its own output is a leaf', () => {
