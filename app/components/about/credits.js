@@ -19,12 +19,11 @@ export const CREDIT_SECTIONS = [
     credits: [
       { title: 'English', description: 'SCOWL, © Kevin Atkinson. SCOWL licence.' },
       { title: 'Dutch', description: '© OpenTaal. CC BY 3.0.' },
-      {
-        title: 'French, German and Italian',
-        description: 'Debian’s wfrench and wngerman, GPL 2.0 or later, and witalian, GPL 3.0 or later.',
-      },
+      { title: 'French', description: 'Grammalecte, by Olivier R. MPL 2.0.' },
+      { title: 'German', description: 'german-wordlist, by enz. CC0 1.0.' },
+      { title: 'Italian', description: 'Tesseract, © Hewlett Packard Company and Google Inc. Apache License 2.0.' },
       { title: 'Polish', description: 'Debian’s wpolish. CC BY 4.0.' },
-      { title: 'Portuguese', description: 'Debian’s wportuguese, MPL 1.1, and wbrazilian, GPL 2.0.' },
+      { title: 'Portuguese', description: 'Debian’s wportuguese, MPL 1.1, and VERO, © Raimundo Santos Moura, MPL.' },
       { title: 'Russian', description: '© Alexander I. Lebedev. BSD-style licence.' },
       { title: 'Spanish', description: '© Santiago Bosio, MPL 1.1, and Debian’s wspanish, public domain.' },
     ],
