@@ -1,7 +1,8 @@
 import { MAX_QUANTITY } from '../quantity'
+import { createExclusionAnswer, createMultiplyAnswer } from './alternativeAnswers'
 import { createCombineAnswer } from './combineAnswer'
 import { createConversionAnswer } from './conversionAnswer'
-import { createMakeAnswer } from './makeAnswer'
+import { createMakeAnswer, createProductListAnswer } from './makeAnswer'
 import { createProfitAnswer } from './profitAnswer'
 import { createUsesAnswer } from './usesAnswer'
 import { createValueAnswer } from './valueAnswer'
@@ -16,12 +17,19 @@ const MAX_CONTEXT_RECIPE_COUNT = 10
  * `isFromRecipes` is false if the text depends on facts that the cited recipes do not contain.
  */
 const ANSWER_CREATORS = {
-  make: createMakeAnswer,
   use: createUsesAnswer,
   combine: createCombineAnswer,
   value: createValueAnswer,
   profit: createProfitAnswer,
   unknown: () => ({ text: UNKNOWN_ITEM_TEXT, citations: [] }),
+}
+
+function selectAnswerCreator({ intent, itemIds, excludedItemIds = [], hasSeveralProducts, asksToMultiply }) {
+  if (intent !== 'make') return ANSWER_CREATORS[intent]
+  if (hasSeveralProducts) return createProductListAnswer
+  if (itemIds.length > 1) return createConversionAnswer
+  if (excludedItemIds.length > 0) return createExclusionAnswer
+  return asksToMultiply ? createMultiplyAnswer : createMakeAnswer
 }
 
 /**
@@ -33,8 +41,7 @@ const ANSWER_CREATORS = {
  * - `planTarget`: `{ itemId, qty, recipeId }` for "Add to plan", or null.
  */
 export function createCookbookAnswer(catalog, parsedQuestion) {
-  const { intent, itemIds } = parsedQuestion
-  const createAnswer = intent === 'make' && itemIds.length > 1 ? createConversionAnswer : ANSWER_CREATORS[intent]
+  const createAnswer = selectAnswerCreator(parsedQuestion)
   const { text, citations, planTarget, isFromRecipes = true } = createAnswer(catalog, parsedQuestion)
   return {
     text,

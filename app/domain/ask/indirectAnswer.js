@@ -3,7 +3,7 @@ import { formatList } from '../text/format'
 import { formatItemLink } from '../text/itemLinks'
 import { countBatchesForOutput, createCitation } from './batches'
 import { createMakeAnswer } from './makeAnswer'
-import { formatInstruction, formatStack, lowerFirstLetter } from './phrases'
+import { formatCitation, formatStack, lowerFirstLetter } from './phrases'
 import { findSingleInputRecipe } from './refiningChain'
 
 /** Returns `[{ itemId, qty }]`, the totals of those `itemIds` that the plan of `planTarget` needs. */
@@ -19,10 +19,6 @@ function findReachableQuantity(catalog, parsedQuestion) {
   const { planTarget } = createMakeAnswer(catalog, parsedQuestion)
   const [stack] = listDemand(catalog, planTarget, [itemIds[1]])
   return stack && ingredientQuantity >= stack.qty ? Math.floor(ingredientQuantity / stack.qty) * planTarget.qty : null
-}
-
-function formatCitation(catalog, { recipeId, batchCount }, preferredItemIds) {
-  return formatInstruction(catalog, catalog.recipesById.get(recipeId), batchCount, preferredItemIds)
 }
 
 /** Returns the fields that explain how `ingredientIds` contribute to `makeAnswer`. */

@@ -4,9 +4,16 @@ import { getStackValue } from '../catalog/values'
 import { buildPlan } from '../plan/buildPlan'
 import { formatCount, formatList, formatUnits } from '../text/format'
 import { formatItemLink } from '../text/itemLinks'
-import { countBatchesForOutput, createCitation, formatBatchSummary } from './batches'
+import { citeForOutput, countBatchesForOutput, formatBatchSummary } from './batches'
 import { narrowToEquipment } from './equipment'
-import { formatDefinition, formatInstruction, formatStack, joinSentences, lowerFirstLetter } from './phrases'
+import {
+  formatCitation,
+  formatDefinition,
+  formatInstruction,
+  formatStack,
+  joinSentences,
+  lowerFirstLetter,
+} from './phrases'
 import { findSingleInputRecipe } from './refiningChain'
 import { createUsesAnswer } from './usesAnswer'
 
@@ -18,7 +25,7 @@ function createGatherAnswer(catalog, item, quantity) {
   const instruction = recipe && formatInstruction(catalog, recipe, countBatchesForOutput(recipe, quantity))
   return {
     text: joinSentences(formatDefinition(item), instruction && `You can also ${lowerFirstLetter(instruction)}`),
-    citations: recipes.map(cited => createCitation(cited, countBatchesForOutput(cited, quantity))),
+    citations: citeForOutput(recipes, quantity),
     isFromRecipes: false,
   }
 }
@@ -65,7 +72,23 @@ export function createMakeAnswer(catalog, parsedQuestion) {
     text: unsuitableMachine
       ? joinSentences(`You can’t make ${formatItemLink(item.id)} in ${unsuitableMachine}.`, instruction)
       : joinSentences(instruction, detail),
-    citations: recipes.map(cited => createCitation(cited, countBatchesForOutput(cited, quantity))),
+    citations: citeForOutput(recipes, quantity),
     planTarget,
+  }
+}
+
+/** Answers "how do I make X and Y" with the first recipe of each. */
+export function createProductListAnswer(catalog, { itemIds, quantity, ingredientQuantity }) {
+  const quantities = [quantity, ingredientQuantity]
+  const answers = itemIds.map((itemId, index) =>
+    createMakeAnswer(catalog, { itemIds: [itemId], quantity: quantities[index] }),
+  )
+  const sentences = answers.map(({ text, citations, planTarget }) =>
+    planTarget ? formatCitation(catalog, citations[0]) : text,
+  )
+  return {
+    text: joinSentences(...sentences),
+    citations: answers.flatMap(answer => answer.citations.slice(0, 1)),
+    isFromRecipes: answers.every(answer => answer.planTarget),
   }
 }

@@ -66,3 +66,7 @@ export function formatInstruction(catalog, recipe, batchCount = 1, preferredItem
   if (recipe.station === 'cooking') return `Put ${inputs} in the Nutrient Processor to make ${output}.`
   return `Refine ${inputs} into ${output} in a ${REFINER_LABELS[recipe.refinerSize]}.`
 }
+
+export function formatCitation(catalog, { recipeId, batchCount }, preferredItemIds) {
+  return formatInstruction(catalog, catalog.recipesById.get(recipeId), batchCount, preferredItemIds)
+}

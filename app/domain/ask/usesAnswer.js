@@ -12,7 +12,10 @@ const MISSION_GROUP_ID = 'mission-items'
 /** An item with more products than this gets a list of them before any one recipe. */
 const MAX_PRODUCT_COUNT_FOR_INSTRUCTION = 4
 
-/** Returns the best recipe for each product. Single-input recipes are first, then multipliers. Mission items are last. */
+/**
+ * Returns the best recipe for each product: single-input recipes, led by one that gives nanites, then multipliers,
+ * then the rest. Mission items are last.
+ */
 function selectRecipePerProduct(catalog, recipes, itemId) {
   // One recipe turns Wild Yeast into Wild Yeast.
   const usefulRecipes = recipes.filter(recipe => recipe.inputs.length > 1 || recipe.output.itemId !== itemId)
@@ -20,6 +23,7 @@ function selectRecipePerProduct(catalog, recipes, itemId) {
     catalog.itemsById.get(recipe.output.itemId).group === MISSION_GROUP_ID,
     recipe.station === 'crafting' || recipe.inputs.length > 1,
     !requiresOwnOutput(recipe),
+    recipe.inputs.length > 1 || recipe.output.itemId !== NANITE_ITEM_ID,
   ])
   return [...groupByKeys(sortedRecipes, recipe => [recipe.output.itemId]).values()].map(([recipe]) => recipe)
 }

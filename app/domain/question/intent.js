@@ -1,6 +1,6 @@
 import { getProducingRecipes } from '../catalog/catalog'
 import { STATIONS } from '../catalog/stations'
-import { findProduct, listMentions } from './mentions'
+import { asksForYield, findProduct, isIngredientList, isItemList, listMentions } from './mentions'
 import { hasRole, includesRole, isUnknown } from './terms'
 
 function classifyWithoutItem(terms) {
@@ -62,17 +62,26 @@ function classifyWithOneItem(catalog, terms, mention) {
   return asksForAmount ? 'value' : 'make'
 }
 
-/** Returns `{ intent, items }` for `terms`. The subject is the first of `items`. */
+/** Returns `{ intent, items }` with the subject first. `make` may add `excludedItems` and `hasSeveralProducts`. */
 export function classifyIntent(catalog, terms) {
   const mentions = listMentions(terms)
   const items = mentions.map(mention => mention.item)
   if (items.length === 0) return { intent: classifyWithoutItem(terms), items }
+  if (asksForYield(catalog, mentions)) return { intent: 'make', items }
 
   const moneyIntent = classifyMoneyQuestion(terms)
   if (moneyIntent) return { intent: moneyIntent, items }
   if (items.length === 1) return { intent: classifyWithOneItem(catalog, terms, mentions[0]), items }
 
-  const product = findProduct(catalog, mentions, terms)?.item
+  const product = findProduct(catalog, mentions, terms)
   if (!product) return { intent: 'combine', items }
-  return { intent: 'make', items: [product, ...items.filter(item => item !== product)] }
+  if (product === mentions[0] && isItemList(mentions)) {
+    if (isIngredientList(catalog, mentions, terms)) return { intent: 'combine', items }
+    return { intent: 'make', items, hasSeveralProducts: true }
+  }
+
+  const otherMentions = mentions.filter(mention => mention !== product)
+  const ingredients = otherMentions.filter(mention => !mention.isExcluded).map(mention => mention.item)
+  const excludedItems = otherMentions.filter(mention => mention.isExcluded).map(mention => mention.item)
+  return { intent: 'make', items: [product.item, ...ingredients], excludedItems }
 }

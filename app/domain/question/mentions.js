@@ -1,4 +1,5 @@
 import { getConsumingRecipes } from '../catalog/catalog'
+import { NANITE_ITEM_ID } from '../catalog/values'
 import { hasRole, includesRole, isNumber, isUnknown } from './terms'
 
 const FROM_TERM = { roles: ['from'] }
@@ -16,18 +17,23 @@ function selectGrammarTerms(terms) {
   })
 }
 
+function isInputOf(catalog, ingredient, product) {
+  return getConsumingRecipes(catalog, ingredient.id).some(recipe => recipe.output.itemId === product.id)
+}
+
+function areInputsOfOneRecipe(catalog, firstItem, secondItem) {
+  const firstRecipes = new Set(getConsumingRecipes(catalog, firstItem.id))
+  return getConsumingRecipes(catalog, secondItem.id).some(recipe => firstRecipes.has(recipe))
+}
+
 /** "Chromatic metal with copper" names a product and its input. "Salt with oxygen" names two inputs of one recipe. */
 function isMadeFrom(catalog, product, ingredient) {
-  const recipes = getConsumingRecipes(catalog, ingredient.id)
-  const productRecipes = new Set(getConsumingRecipes(catalog, product.id))
-  return (
-    recipes.some(recipe => recipe.output.itemId === product.id) && !recipes.some(recipe => productRecipes.has(recipe))
-  )
+  return isInputOf(catalog, ingredient, product) && !areInputsOfOneRecipe(catalog, product, ingredient)
 }
 
 /**
- * Returns `[{ item, before, after, isIngredient }]`, one per distinct item. `before` and `after` are the neighbouring
- * terms. A phrase that marks an ingredient applies to a whole list: "from gold and silver", "金と銀で".
+ * Returns `[{ item, before, after, isIngredient, isExcluded }]`, one per distinct item. `before` and `after` are the
+ * neighbouring terms. A phrase that marks an ingredient applies to a whole list: "from gold and silver", "金と銀で".
  */
 export function listMentions(allTerms) {
   const terms = selectGrammarTerms(allTerms)
@@ -44,9 +50,31 @@ export function listMentions(allTerms) {
       hasRole(findListNeighbour(index, 1), 'fromSuffix')
     // In "aus Salz Chlor machen" the second item is the object of the verb, not part of a list.
     const isVerbObject = before?.item && hasRole(after, 'make') && !includesRole(terms, 'what')
-    mentions.push({ item, before, after, isIngredient: isInIngredientList && !isVerbObject })
+    const isExcluded = hasRole(findListNeighbour(index, -1), 'without')
+    mentions.push({ item, before, after, isIngredient: isInIngredientList && !isVerbObject, isExcluded })
   })
   return mentions
+}
+
+/** True for "how much glass for 400 frost crystals", whose first item can only be the output of the second. */
+export function asksForYield(catalog, mentions) {
+  if (mentions.length !== 2 || !hasRole(mentions[0].before, 'howMuch') || hasRole(mentions[0].after, 'and'))
+    return false
+  const [first, second] = mentions.map(mention => mention.item)
+  if (isInputOf(catalog, first, second)) return false
+  return first.id === NANITE_ITEM_ID || isInputOf(catalog, second, first)
+}
+
+/** True if nothing but commas and conjunctions separates `mentions`. */
+export function isItemList(mentions) {
+  const joinsPrevious = ({ before }) => before.item || hasRole(before, 'and')
+  return hasRole(mentions.at(-1).before, 'and') && mentions.slice(1).every(joinsPrevious)
+}
+
+/** True for the lists of "cook flour and yeast" and "recipe gold + silver", but not of "make glass and lubricant". */
+export function isIngredientList(catalog, [first, second], terms) {
+  const suggestsInputs = includesRole(terms, 'what', 'cooking') || second.before.text === '+'
+  return suggestsInputs && !includesRole(terms, 'need') && areInputsOfOneRecipe(catalog, first.item, second.item)
 }
 
 /** Returns the mention of the item to produce from the others, or undefined if they are all ingredients. */
@@ -76,5 +104,6 @@ export function findProduct(catalog, mentions, terms) {
     hasNeed ||
     includesRole(terms, 'howMuch') ||
     (second.isIngredient && isMadeFrom(catalog, first.item, second.item))
-  return verbObject ?? (hasDirection ? candidates[0] : undefined)
+  const subject = candidates.find(mention => !mention.isExcluded) ?? candidates[0]
+  return verbObject ?? (hasDirection ? subject : undefined)
 }

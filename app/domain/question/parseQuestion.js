@@ -31,17 +31,23 @@ function findRefinerSize(terms) {
  *
  * - `intent`: `make`, `use`, `combine`, `value`, `profit` or `unknown`.
  * - `itemIds`: the subject, then the other items in typed order.
+ * - `excludedItemIds`: the ingredients to avoid, as in "glass without frost crystals".
+ * - `hasSeveralProducts`: true if `make` applies to each of `itemIds`.
+ * - `asksToMultiply`: true for "dupe chlorine".
  * - `quantity`, `ingredientQuantity`: the number given for `itemIds[0]` and for `itemIds[1]`, or null.
  * - `station`, `refinerSize`: null unless the question names them.
  */
 export function parseQuestion(searchIndex, question) {
   const text = truncateQuestion(question)
   const terms = resolvePartialNames(searchIndex, mergeNumbers(extractTerms(searchIndex, text)))
-  const { intent, items } = classifyIntent(searchIndex.catalog, terms)
+  const { intent, items, excludedItems = [], hasSeveralProducts = false } = classifyIntent(searchIndex.catalog, terms)
   const quantitiesByItem = assignQuantities(terms, items[0], KANA_OR_HANGUL_PATTERN.test(text))
   return {
     intent,
     itemIds: items.map(item => item.id),
+    excludedItemIds: excludedItems.map(item => item.id),
+    hasSeveralProducts,
+    asksToMultiply: includesRole(terms, 'multiply'),
     quantity: quantitiesByItem.get(items[0]) ?? null,
     ingredientQuantity: quantitiesByItem.get(items[1]) ?? null,
     station: findStation(terms),

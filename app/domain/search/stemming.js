@@ -11,8 +11,14 @@ const ENDINGS_BY_LANGUAGE = {
   ru: '[иь]?(?:[аяыи](?:ми?|х)|[ое](?:го|му|[виме])|ая|яя|ую|юю|[ыи][еи]|[аяоеуюыиь])',
 }
 
-// Spelling changes that accompany an ending: berry and berries, cel and cellen, plaat and platen.
-const RESPELLINGS = { en: [/([a-z]{2})ies?\b/g, '$1y'], nl: [/([a-z])\1/g, '$1'] }
+// Spellings of one stem: berry and berries, doughnut and donut, cel and cellen, plaat and platen.
+const RESPELLINGS = {
+  en: [
+    [/([a-z]{2})ies?\b/g, '$1y'],
+    [/doughnut/g, 'donut'],
+  ],
+  nl: [[/([a-z])\1/g, '$1']],
+}
 
 const MIN_STEM_LENGTH = 3
 // Frequent nouns with a shorter stem: Ei and Eier, pez and peces, pão and pães.
@@ -36,6 +42,7 @@ export function getBaseLanguage(langCode) {
 export function stemWords(foldedText, langCode) {
   const language = getBaseLanguage(langCode)
   if (!ENDING_PATTERNS.has(language)) return foldedText
-  const text = RESPELLINGS[language] ? foldedText.replace(...RESPELLINGS[language]) : foldedText
+  let text = foldedText
+  for (const [pattern, replacement] of RESPELLINGS[language] ?? []) text = text.replace(pattern, replacement)
   return text.replace(ENDING_PATTERNS.get(language), '$1')
 }

@@ -14,6 +14,10 @@ describe('use', () => {
     expect(getText('use', ['hadal-core'], { quantity: 15 })).toMatch(/^Refine 15 Hadal Core into 750 Nanite Cluster/)
   })
 
+  test('prefers nanites to another single-input product', () => {
+    expect(getText('use', ['larval-core'])).toMatch(/^Refine 1 Larval Core into 50 Nanite Cluster/)
+  })
+
   test('follows a refining chain that ends in nanites', () => {
     expect(getText('use', ['residual-goop'])).toContain('Living Slime, then Runaway Mould, then Nanite Cluster.')
   })

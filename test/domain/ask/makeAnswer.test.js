@@ -66,6 +66,13 @@ describe('make', () => {
     )
   })
 
+  test('gives one instruction for each of several products', () => {
+    const fields = { hasSeveralProducts: true, quantity: 2, ingredientQuantity: 3 }
+    expect(getText('make', ['glass', 'metal-plating'], fields)).toBe(
+      'Craft 2 Glass from 80 Frost Crystal. Craft 3 Metal Plating from 150 Ferrite Dust.',
+    )
+  })
+
   test('has a plan target with the requested quantity', () => {
     const { planTarget } = createAnswer('make', ['chlorine'], { quantity: 7 })
     expect(planTarget).toEqual({ itemId: 'chlorine', qty: 7, recipeId: 'refiner-124' })

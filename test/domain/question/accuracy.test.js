@@ -13,7 +13,7 @@ test('parses every example question as labelled', () => {
   expect(evaluateFile('examples.txt').filter(result => !result.isCorrect)).toEqual([])
 })
 
-describe.each(['set1.txt', 'set2.txt', 'set3.txt'])('%s', fileName => {
+describe.each(['set1.txt', 'set2.txt', 'set3.txt', 'set4.txt'])('%s', fileName => {
   test.each([
     ['isSubjectCorrect', 0.95],
     ['isCorrect', 0.9],

@@ -34,6 +34,30 @@ describe('items', () => {
   })
 })
 
+describe('make', () => {
+  test.each([
+    ['en', 'chromatic metal without copper or gold', ['copper', 'gold']],
+    ['en', 'i have no copper how do i make chromatic metal', ['copper']],
+    ['en', 'i have no copper and need chromatic metal', ['copper']],
+    ['en', 'i have no chromatic metal', []],
+    ['de', 'chromatisches metall ohne kupfer', ['copper']],
+    ['fr', 'métal chromatique sans cuivre', ['copper']],
+  ])('in %s "%s" excludes %j', (nameLang, question, excludedItemIds) => {
+    expect(parse(question, nameLang)).toMatchObject({ intent: 'make', itemIds: ['chromatic-metal'], excludedItemIds })
+  })
+
+  test.each([
+    ['need 5 warp cells and 3 antimatter', true],
+    ['make platinum from gold and silver', false],
+  ])('for "%s" hasSeveralProducts is %s', (question, expected) => {
+    expect(parse(question).hasSeveralProducts).toBe(expected)
+  })
+
+  test.each(['how do i dupe chlorine', 'chlorine loop'])('"%s" sets asksToMultiply', question => {
+    expect(parse(question)).toMatchObject({ intent: 'make', asksToMultiply: true })
+  })
+})
+
 describe('quantity', () => {
   test.each([
     ['en', '1,500 glass', 1500],

@@ -72,6 +72,7 @@ describe('direct matches', () => {
     ['a missing long-vowel mark', 'ja', 'ワプセル', 'warp-cell'],
     ['a pending romaji consonant', 'ja', 'わーぷｓ', 'warp-cell'],
     ['initial consonants', 'ko', 'ㅇㅅㄱㅅ', 'chromatic-metal'],
+    ['donut for doughnut', 'en', 'jam donuts', 'jam-doughnut'],
     ['an -ies plural', 'en', 'ion batteries', 'ion-battery'],
     ['a plural in every word', 'es', 'metales cromáticos', 'chromatic-metal'],
     ['a doubled consonant in a plural', 'nl', 'warpcellen', 'warp-cell'],

@@ -5,6 +5,7 @@ export default {
       herstellung*`,
     recipe: 'rezept*, zutaten, herstellung*',
     need: 'brauch*, benötig*, suche, will, möchte, kein, keine, keinen, ohne',
+    without: 'kein, keine, keinen, ohne',
     yield: 'ergibt, ergeben, bringt',
     use: `wofür, wozu, verwend*, nutzen, benutz*, anfangen, gut für, nützlich, für was, zu viel, übrig, was tun, wohin mit,
       was bringt, behalten`,

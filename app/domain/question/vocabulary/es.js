@@ -5,6 +5,7 @@ export default {
     recipe: 'receta*, ingredientes',
     refiner: 'refin*',
     need: 'necesit*, ocupo, quiero, busco, falta, faltan, hace falta, sin, no tengo, lleva',
+    without: 'sin, no tengo',
     yield: 'da, dan',
     use: `sirve, sirven, uso, usos, usa, usan, usar, utiliz*, utilidad, para qué, demasiad*, sobra, sobran,
       en qué se convierte, útil`,

@@ -4,6 +4,7 @@ export default {
       prépar*`,
     recipe: 'recette*',
     need: "besoin, faut, veux, cherche, manque, j'ai plus de, n'ai plus de, sans",
+    without: 'sans',
     yield: 'donne, donnent, devient',
     use: `sert, servent, servir, utilis*, utilité, que faire, quoi faire, faire quoi, trop de, trop d',
       j'en fais quoi, utile, utiles`,

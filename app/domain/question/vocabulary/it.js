@@ -4,6 +4,7 @@ export default {
       cucinare, si fanno, ingredienti, serve per, servono per`,
     recipe: 'ricett*, ingredienti',
     need: 'mi serve, mi servono, serve, servono, bisogno, voglio, cerco, finito, ci vuole, occorre, senza',
+    without: 'senza',
     yield: 'dà, danno, diventa',
     use: `a cosa serve, a che serve, a cosa servono, a che servono, usa, usi, uso, usare, utilizz*, farne,
       me ne faccio, troppo, troppa, utile`,

@@ -3,6 +3,7 @@ export default {
     make: 'maak, maakt, maken, gemaakt, krijg*, vind*, recept*, bouw*, kom ik aan, kom je aan, bak, bakken, kook, ingrediënten',
     recipe: 'recept*, ingrediënten',
     need: 'nodig, wil, zoek, geen, zonder',
+    without: 'geen, zonder',
     yield: 'geeft, geven, wordt, levert',
     use: `waarvoor, gebruik*, doen met, doe ik met, doe je met, moet ik met, goed voor, nut, dient, te veel,
       nuttig`,

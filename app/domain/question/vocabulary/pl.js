@@ -4,6 +4,7 @@ export default {
       receptura na, z czego, ugotow*, upiec, wyproduk*, składniki`,
     with: 'z, ze',
     need: 'potrzeb*, trzeba, chcę, szukam, brakuje, nie mam, skończył*, bez',
+    without: 'nie mam, bez',
     yield: 'daje, dają',
     use: 'do czego, służ*, zastosowan*, użyć, używa*, wykorzyst*, po co, na co, przyda*, za dużo',
     combine: 'daje, dają, da, połącz*, zmiesz*, razem, wyjdzie, powstanie',

@@ -5,6 +5,7 @@ export default {
     recipe: 'receita*, ingredientes',
     refiner: 'refin*',
     need: 'precis*, quero, procuro, falta, sem, acabou, não tenho, necessári*',
+    without: 'sem, não tenho',
     yield: 'dão, vira',
     use: `serve, servem, uso, usos, usa, usar, usado, utiliz*, utilidade, para que, pra que, sobrando, demais,
       útil`,
