@@ -54,7 +54,7 @@ const useStyles = createStylesHook(colors => ({
     borderRadius: RADII.card,
   },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.tight },
-  status: { flex: 1 },
+  status: { flex: 1, paddingVertical: SPACING.gap },
   body: { minHeight: PLACEHOLDER_LINE_WIDTHS.length * TEXT_STYLES.body.lineHeight, paddingRight: SPACING.card },
   placeholderLine: {
     height: TEXT_STYLES.body.lineHeight - 2 * SPACING.tight,

@@ -13,16 +13,13 @@ import { TextField } from '../core/TextField'
 
 const MIN_COUNTED_LENGTH = 250
 
-function renderInput(inputProps) {
-  return <TextInput {...inputProps} style={[inputProps.style, styles.input]} />
-}
-
 /** The field has no `maxLength`, which would silently cut pasted text. */
 export const QuestionField = observer(function QuestionField({ autoFocus, onAsk }) {
   const { ask } = useStores()
   const { draft, question, isQuestionTooLong } = ask
   const { isLargeText } = useLayout()
   const inputRef = useRef(null)
+  const showsCounter = question.length >= MIN_COUNTED_LENGTH
   const showsClearButton = isQuestionTooLong || question === ask.answer?.question
 
   function submitQuestion() {
@@ -32,6 +29,10 @@ export const QuestionField = observer(function QuestionField({ autoFocus, onAsk 
   function clearQuestion() {
     ask.clearQuestion()
     inputRef.current.focus()
+  }
+
+  function renderInput(inputProps) {
+    return <TextInput {...inputProps} style={[inputProps.style, styles.input, showsCounter && styles.scrollingInput]} />
   }
 
   return (
@@ -77,7 +78,7 @@ export const QuestionField = observer(function QuestionField({ autoFocus, onAsk 
           )
         }
       />
-      {question.length >= MIN_COUNTED_LENGTH && (
+      {showsCounter && (
         <Text variant='caption' color={isQuestionTooLong ? 'error' : 'textSecondary'} style={styles.counter}>
           {`${formatNumber(question.length)} of ${MAX_QUESTION_LENGTH} characters`}
         </Text>
@@ -88,8 +89,9 @@ export const QuestionField = observer(function QuestionField({ autoFocus, onAsk 
 
 const styles = StyleSheet.create({
   container: { gap: SPACING.tight },
-  // Longer text scrolls inside the field, so the error and the counter stay in view.
-  input: { maxHeight: 160, paddingTop: 14, paddingBottom: 14 },
+  input: { paddingTop: 14, paddingBottom: 14 },
+  // Keeps the error and the counter in view.
+  scrollingInput: { maxHeight: 160 },
   button: { margin: 4 },
   counter: { textAlign: 'right' },
 })

@@ -36,7 +36,7 @@ export const scenes = [
   createScene('model-waiting', 'need 5 warp cells', { localModel: 'hanging' }),
   createScene('model-streaming', 'need 5 warp cells', {
     localModel: 'stalling',
-    prepare: page => page.getByText(/^Your best option is \d+ \S/).waitFor(),
+    prepare: page => page.getByText(/^Your best option is \d+\s\S/).waitFor(),
   }),
   createScene('model-answer', 'need 5 warp cells', {
     localModel: 'streaming',
