@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react-lite'
-import { useCallback, useMemo, useRef, useState } from 'react'
+import { useCallback, useDeferredValue, useMemo, useRef, useState } from 'react'
 
 import { Screen } from '../components/core/Screen'
 import { ItemSummary } from '../components/item/ItemSummary'
@@ -11,6 +11,7 @@ import { NotFoundScreen } from './NotFoundScreen'
 
 const TWO_COLUMN_MIN_WIDTH = 640
 const MAX_WIDTH = 960
+const NO_ROWS = []
 
 const ItemPage = observer(function ItemPage({ item }) {
   const { catalog, listOrder } = useStores()
@@ -28,13 +29,15 @@ const ItemPage = observer(function ItemPage({ item }) {
     })
     return hasTwoColumns ? interleaveSections(sections) : sections.flat()
   }, [catalog, item, pinnedRecipeIds, expandedSectionIds, hasTwoColumns])
+  // The page opens with its summary, and the recipes follow in the next render.
+  const deferredRows = useDeferredValue(rows, NO_ROWS)
 
   return (
     <Screen title='Item' maxWidth={MAX_WIDTH}>
       <RowList
         key={hasTwoColumns}
         listRef={listRef}
-        rows={rows}
+        rows={deferredRows}
         hasTwoColumns={hasTwoColumns}
         onShowAll={expandSection}
         ListHeaderComponent={<ItemSummary item={item} />}

@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react-lite'
-import { useState } from 'react'
+import { useDeferredValue, useState } from 'react'
 import { useAnimatedRef } from 'react-native-reanimated'
 
 import { EmptyState } from '../components/core/EmptyState'
@@ -30,18 +30,21 @@ export const PinnedScreen = observer(function PinnedScreen() {
   const openSearch = useOpenSearch()
   const scrollRef = useAnimatedRef()
   const [paging, setPaging] = useState({ rowCount: PAGE_SIZE, contentHeight: 0 })
+  // Each page mounts in a background render, so it blocks neither the tab change nor the scroll.
+  const mountedRowCount = useDeferredValue(paging.rowCount, 0)
 
   function mountNextPage({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
     const isNearEnd = contentSize.height - contentOffset.y < 2 * layoutMeasurement.height
     const hasLastPageAppeared = contentSize.height !== paging.contentHeight
-    if (isNearEnd && hasLastPageAppeared)
+    if (isNearEnd && hasLastPageAppeared) {
       setPaging({ rowCount: paging.rowCount + PAGE_SIZE, contentHeight: contentSize.height })
+    }
   }
 
   return (
     <ScrollScreen title='Pinned' headerActions={<OpenPlanButton />} scrollRef={scrollRef} onScroll={mountNextPage}>
       <KeepAwake />
-      {limitSections(sections, paging.rowCount).map(section => (
+      {limitSections(sections, mountedRowCount).map(section => (
         <PinnedSection key={section.station} scrollRef={scrollRef} {...section} />
       ))}
       {sections.length === 0 && (

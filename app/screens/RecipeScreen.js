@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list'
-import { useMemo, useRef, useState } from 'react'
+import { useDeferredValue, useMemo, useRef, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { KeepAwake } from '../components/core/KeepAwake'
@@ -29,7 +29,9 @@ function RecipePage({ recipe, initialBatchCount }) {
   const scrollProps = useScrollProps(listRef)
   const [batchCount, setBatchCount] = useState(initialBatchCount)
   const [expandedIndexes, setExpandedIndexes] = useState([])
-  const rows = useMemo(() => buildIngredientRows(recipe, expandedIndexes), [recipe, expandedIndexes])
+  // The pressed row changes first, and its options follow in the next render.
+  const listedIndexes = useDeferredValue(expandedIndexes)
+  const rows = useMemo(() => buildIngredientRows(recipe, listedIndexes), [recipe, listedIndexes])
 
   function renderRow({ item: row }) {
     if (row.type === 'option') return <OptionRow itemId={row.itemId} isFirst={row.isFirst} isLast={row.isLast} />
@@ -39,7 +41,7 @@ function RecipePage({ recipe, initialBatchCount }) {
       <AnyOfIngredientRow
         ingredient={row.ingredient}
         quantity={quantity}
-        isExpanded={row.isExpanded}
+        isExpanded={expandedIndexes.includes(row.inputIndex)}
         onPress={() => setExpandedIndexes(toggleValue(expandedIndexes, row.inputIndex))}
       />
     )

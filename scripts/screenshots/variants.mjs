@@ -1,6 +1,8 @@
 import { DEVICES } from '../preview/startPreview.mjs'
 
 const LARGEST_FONT_SCALE = 3.1
+/** The largest size at which rows do not stack. */
+const LARGEST_STANDARD_FONT_SCALE = 1.35
 
 const { smallPhone, phone, landscapePhone, tablet, portraitTablet } = DEVICES
 /** Shows what a player at the largest text size reaches by scrolling. */
@@ -22,6 +24,7 @@ export const VARIANTS_BY_SHEET = {
   large: [
     createVariant(tallPhone, LARGEST_FONT_SCALE, BOTH_SCHEMES),
     createVariant(smallPhone, LARGEST_FONT_SCALE, BOTH_SCHEMES),
+    createVariant(smallPhone, LARGEST_STANDARD_FONT_SCALE, ['light']),
   ],
   languages: [
     ...['de', 'ru', 'ja'].map(nameLang => createVariant(smallPhone, 1, ['light'], nameLang)),

@@ -34,6 +34,12 @@ test.each(['0', '10000', 'abc'])('the batch count "%s" gets a message and change
   expect(screen.getByRole('heading', { name: 'Chlorine ×2' })).toBeVisible()
 })
 
+test('a count typed past the limit restores the count from before typing', async () => {
+  for (const text of ['2', '20', '200', '2000', '20000']) await enterText('Batches', text)
+
+  expect(screen.getByRole('heading', { name: 'Chlorine ×2' })).toBeVisible()
+})
+
 test('an emptied batch field shows the last valid count after it loses focus', async () => {
   await enterText('Batches', '1200')
   await enterText('Batches', '')

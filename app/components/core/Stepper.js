@@ -1,4 +1,4 @@
-import { useState } from 'react'
+import { useRef, useState } from 'react'
 import { TextInput, useWindowDimensions, View } from 'react-native'
 
 import { useAppColorScheme } from '../../context/ThemeContext'
@@ -18,12 +18,16 @@ export function Stepper({ label, value, onChange, min = MIN_QUANTITY, max = MAX_
   const colorScheme = useAppColorScheme()
   const { fontScale } = useWindowDimensions()
   const [typedText, setTypedText] = useState(null)
+  const valueBeforeTyping = useRef(value)
   const isInvalid = Boolean(typedText) && parseQuantity(typedText, min, max) === null
 
   function changeText(text) {
+    if (typedText === null) valueBeforeTyping.current = value
     setTypedText(text)
     const quantity = parseQuantity(text, min, max)
     if (quantity !== null) onChange(quantity)
+    // Typing 20000 passes through the valid 2000, which must not remain as the value.
+    else if (text !== '') onChange(valueBeforeTyping.current)
   }
 
   function stepBy(difference) {

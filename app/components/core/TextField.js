@@ -1,6 +1,7 @@
 import { View } from 'react-native'
 import { TextInput } from 'react-native-paper'
 
+import { useLayout } from '../../context/LayoutContext'
 import { useAppColorScheme, useColors } from '../../context/ThemeContext'
 import { createStylesHook } from '../../style/createStylesHook'
 import { RADII, SPACING } from '../../style/tokens'
@@ -15,11 +16,12 @@ export function TextField({ label, icon, trailing, error, ...inputProps }) {
   const styles = useStyles()
   const colors = useColors()
   const colorScheme = useAppColorScheme()
+  const { isLargeText } = useLayout()
 
   return (
     <View style={styles.container}>
       <View style={styles.field}>
-        <Icon name={icon} size={22} />
+        {!isLargeText && <Icon name={icon} size={22} style={styles.icon} />}
         <TextInput
           dense
           aria-label={label}
@@ -43,11 +45,11 @@ const useStyles = createStylesHook(colors => ({
   field: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingLeft: SPACING.card,
     paddingRight: 2,
     borderRadius: RADII.card,
     backgroundColor: colors.surface,
   },
+  icon: { marginLeft: SPACING.card },
   input: { flex: 1, minWidth: 0, backgroundColor: 'transparent' },
   // Paper fixes the height, which clips large text.
   inputContent: {

@@ -13,8 +13,9 @@ import { Button } from './Button'
 import { Text } from './Text'
 
 const TOAST_DURATION_MS = 3000
-/** The player needs time to reach the action. */
-const ACTION_TOAST_DURATION_MS = 6000
+/** For a toast with an action to reach, or with more than `SHORT_MESSAGE_LENGTH` characters to read. */
+const LONG_TOAST_DURATION_MS = 6000
+const SHORT_MESSAGE_LENGTH = 50
 
 /** Shows and announces the current toast, above the tab bar or the keyboard. */
 export const ToastHost = observer(function ToastHost() {
@@ -27,7 +28,8 @@ export const ToastHost = observer(function ToastHost() {
   useEffect(() => {
     if (!current) return
     AccessibilityInfo.announceForAccessibility(current.message)
-    const timer = setTimeout(() => dismiss(current), current.action ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS)
+    const isLong = current.action || current.message.length > SHORT_MESSAGE_LENGTH
+    const timer = setTimeout(() => dismiss(current), isLong ? LONG_TOAST_DURATION_MS : TOAST_DURATION_MS)
     return () => clearTimeout(timer)
   }, [current, dismiss])
 

@@ -1,4 +1,5 @@
 import { observer } from 'mobx-react-lite'
+import { memo } from 'react'
 import { View } from 'react-native'
 import Animated from 'react-native-reanimated'
 
@@ -92,7 +93,7 @@ export const AnyOfIngredientRow = observer(function AnyOfIngredientRow({ ingredi
   )
 })
 
-export function OptionRow({ itemId, isFirst, isLast }) {
+export const OptionRow = memo(function OptionRow({ itemId, isFirst, isLast }) {
   const styles = useStyles()
   const { entering } = useMotion()
 
@@ -105,7 +106,7 @@ export function OptionRow({ itemId, isFirst, isLast }) {
       </View>
     </View>
   )
-}
+})
 
 /** The rounded `top` or `bottom` end of the panel that the rows form. */
 export function PanelEdge({ side }) {

@@ -36,6 +36,7 @@ export function sortConsumingRecipes(recipes, itemsById) {
 
 /** Moves the recipes in `pinnedRecipeIds` to the front, in pin order. The others keep their order. */
 export function sortPinnedFirst(recipes, pinnedRecipeIds) {
+  if (pinnedRecipeIds.length === 0) return recipes
   const pinIndexes = new Map(pinnedRecipeIds.map((recipeId, index) => [recipeId, index]))
   const pinnedRecipes = recipes.filter(recipe => pinIndexes.has(recipe.id))
   return [

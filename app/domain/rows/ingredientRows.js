@@ -4,10 +4,9 @@
  */
 export function buildIngredientRows(recipe, expandedIndexes) {
   return recipe.inputs.flatMap((ingredient, inputIndex) => {
-    const isExpanded = expandedIndexes.includes(inputIndex)
-    const optionIds = isExpanded ? ingredient.options : []
+    const optionIds = expandedIndexes.includes(inputIndex) ? ingredient.options : []
     return [
-      { type: ingredient.kind, key: `${inputIndex}`, ingredient, inputIndex, isExpanded },
+      { type: ingredient.kind, key: `${inputIndex}`, ingredient, inputIndex },
       ...optionIds.map((itemId, optionIndex) => ({
         type: 'option',
         key: `${inputIndex}:${itemId}`,

@@ -19,7 +19,8 @@ function isItemInGroup(item, groupId) {
 function buildStationSections(catalog, recipes, { station, groupId, pinnedRecipeIds }, matchedItemIds) {
   const allowedRecipes = recipes.filter(
     recipe =>
-      (!station || recipe.station === station) && isItemInGroup(catalog.itemsById.get(recipe.output.itemId), groupId),
+      (!station || recipe.station === station) &&
+      (!groupId || catalog.itemsById.get(recipe.output.itemId).group === groupId),
   )
   const sections = groupByStation(sortPinnedFirst(allowedRecipes, pinnedRecipeIds))
   const [usualRecipe] = getProducingRecipes(catalog, matchedItemIds?.[0])
