@@ -1,7 +1,7 @@
 import { DEVICES } from '../preview/startPreview.mjs'
 
 const LARGEST_FONT_SCALE = 3.1
-/** The largest size at which rows do not stack. */
+/** The largest size below the accessibility sizes. */
 const LARGEST_STANDARD_FONT_SCALE = 1.35
 
 const { smallPhone, phone, landscapePhone, tablet, portraitTablet } = DEVICES

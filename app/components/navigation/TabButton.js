@@ -5,7 +5,7 @@ import { Text } from '../core/Text'
 import { Touchable } from '../core/Touchable'
 
 /** Five labels share one line. On iOS a long press shows the label in the large content viewer. */
-const LABEL_MAX_FONT_SCALE = 1.25
+const LABEL_MAX_FONT_SCALE = 1.15
 
 export function TabButton({ label, icon, isSelected, onPress, style }) {
   return (
