@@ -38,6 +38,15 @@ function describeScene(scene) {
       assert.deepEqual(new Set(requestUrls.map(url => new URL(url).origin)), new Set([preview.origin]))
     })
 
+    test('has no string outside a Text, which is an error on a phone', async () => {
+      // react-native-web gives each outermost Text a `dir` attribute.
+      const viewsWithStrings = page.locator(
+        'xpath=//*[self::div or self::button][text()][not(ancestor-or-self::*[@dir="auto"])]',
+      )
+
+      assert.deepEqual(await viewsWithStrings.allTextContents(), [])
+    })
+
     test('has no serious accessibility violation', async () => {
       assert.deepEqual(await listSeriousViolations(page), [])
     })

@@ -38,8 +38,7 @@ function createServices({ url, ...serviceOverrides }) {
 
 async function renderUntilReady(element, window) {
   setWindow(window)
-  // A string outside a Text is an error on a phone.
-  const result = render(element, { unstable_validateStringsRenderedWithinText: true })
+  const result = render(element)
   // The records load, then the launch link opens, then its list draws.
   for (let phase = 0; phase < 3; phase++) await advanceTime()
   return result
