@@ -21,7 +21,7 @@ const SectionLink = observer(function SectionLink({ section, number, onPress }) 
 
   return (
     <Touchable
-      aria-label={text}
+      aria-label={`${number}. ${text}`}
       accessibilityLanguage={langCode}
       onPress={onPress}
       style={[styles.link, !isLargeText && styles.inset, number > 1 && styles.divided]}
