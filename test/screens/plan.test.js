@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native'
 import { Share } from 'react-native'
 
+import { FULL_SWIPE, swipeRecipe } from '../support/gestures'
 import { enterText, openTab, pressButton, pressByRole, renderApp, TABLET_WINDOW } from '../support/renderApp'
 
 async function renderPlan(linkPath, options) {
@@ -76,6 +77,15 @@ describe('views', () => {
 
     const name = '600 Chlorine from 240 Salt and 240 Oxygen, Medium Refiner, 43.2 s, 120 batches'
     expect(screen.getByRole('button', { name })).toBeVisible()
+  })
+
+  test('a full swipe on a step pins its recipe', async () => {
+    await renderPlan('recipe/refiner-124')
+    await pressByRole('radio', 'Steps')
+
+    await swipeRecipe('refiner-124', FULL_SWIPE)
+
+    expect(screen.getByRole('button', { name: /^5 Chlorine from .*, Pinned$/ })).toBeVisible()
   })
 
   test('a tree row opens its Item Page', async () => {

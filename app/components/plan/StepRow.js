@@ -1,26 +1,19 @@
 import { StyleSheet, View } from 'react-native'
 
 import { useLayout } from '../../context/LayoutContext'
-import { useOpenPage } from '../../hooks/useOpenPage'
 import { SPACING } from '../../style/tokens'
 import { NumberBadge } from '../core/NumberBadge'
-import { RecipeCard } from '../recipe/RecipeCard'
+import { RecipeRow } from '../recipe/RecipeRow'
 
-/** One result of `describeSteps`. It opens the Recipe Page. */
+/** One result of `describeSteps`. */
 export function StepRow({ step: { number, recipe, batchCount, note } }) {
   const { isLargeText } = useLayout()
-  const openPage = useOpenPage()
 
   return (
     <View style={isLargeText ? styles.stacked : styles.row}>
       <NumberBadge accessible role='img' aria-label={`Step ${number}`} number={number} style={styles.badge} />
       <View style={!isLargeText && styles.fill}>
-        <RecipeCard
-          recipe={recipe}
-          batchCount={batchCount}
-          note={note}
-          onPress={() => openPage('Recipe', { recipeId: recipe.id, batchCount })}
-        />
+        <RecipeRow recipe={recipe} batchCount={batchCount} note={note} />
       </View>
     </View>
   )
