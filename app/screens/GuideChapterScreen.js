@@ -7,11 +7,11 @@ import { ChapterCover } from '../components/guide/ChapterCover'
 import { ChapterRow } from '../components/guide/ChapterRow'
 import { RowList } from '../components/list/RowList'
 import { useStores } from '../context/StoreContext'
+import { MAX_REFINER_SIZE } from '../domain/catalog/stations'
 import { buildChapterRows } from '../domain/guide/chapterRows'
 import { getChapter, getNextChapter, listSections } from '../domain/guide/chapters'
 import { SPACING } from '../style/tokens'
 
-const LARGE_REFINER_SIZE = 3
 /** A chapter can open at any section. This keeps the text still while the rows above it are first measured. */
 const MAINTAIN_POSITION = { disabled: false }
 
@@ -20,7 +20,7 @@ export const GuideChapterScreen = observer(function GuideChapterScreen({ route, 
   const { catalog, dataset, settings } = useStores()
   const { nameLang } = settings
   const listRef = useRef(null)
-  const [refinerSize, setRefinerSize] = useState(LARGE_REFINER_SIZE)
+  const [refinerSize, setRefinerSize] = useState(MAX_REFINER_SIZE)
   const [expandedRankingIds, setExpandedRankingIds] = useState([])
 
   const rows = useMemo(

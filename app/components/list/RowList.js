@@ -34,7 +34,7 @@ function renderRowContent(row, onShowAll) {
     case 'item':
       return <ItemRow itemId={row.itemId} />
     case 'recipe':
-      return <ListRecipeRow recipe={row.recipe} preferredItemIds={selectPreferredItemIds(row)} note={row.note} />
+      return <ListRecipeRow recipe={row.recipe} preferredItemIds={selectPreferredItemIds(row)} />
     case 'note':
       return <Text color='textSecondary'>{row.text}</Text>
     case 'showAll':

@@ -1,14 +1,12 @@
-import { FlashList } from '@shopify/flash-list'
 import { observer } from 'mobx-react-lite'
-import { memo, useCallback, useDeferredValue, useRef } from 'react'
+import { useCallback, useDeferredValue, useRef } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { useStores } from '../../context/StoreContext'
-import { useScrollProps } from '../../hooks/useScrollProps'
 import { SPACING } from '../../style/tokens'
 import { SectionHeader } from '../core/SectionHeader'
 import { Text } from '../core/Text'
-import { ROW_LIST_PROPS } from '../list/RowList'
+import { RowList } from '../list/RowList'
 import { EditItemButton } from './EditItemButton'
 import { GatherProgress } from './GatherProgress'
 import { ItemTreeRow } from './ItemTree'
@@ -19,6 +17,7 @@ import { StepRow } from './StepRow'
 import { TargetRow } from './TargetRow'
 
 const PANEL_ROW_TYPES = ['material', 'stack', 'node']
+const LIST_FOOTER = <PlanActions />
 
 function renderRowContent(row, onEdit) {
   switch (row.type) {
@@ -52,9 +51,11 @@ function renderRowContent(row, onEdit) {
   }
 }
 
-const PlanRowList = memo(function PlanRowList({ rows, onEdit }) {
+/** The targets and the selected view as one virtualised list. `onEdit(itemId)` must keep its identity. */
+export const PlanList = observer(function PlanList({ onEdit }) {
   const listRef = useRef(null)
-  const scrollProps = useScrollProps(listRef)
+  // Each control reads the store and is drawn first. The rows follow in an interruptible render.
+  const rows = useDeferredValue(useStores().plan.rows)
 
   const renderRow = useCallback(
     ({ item: row }) =>
@@ -68,23 +69,7 @@ const PlanRowList = memo(function PlanRowList({ rows, onEdit }) {
     [onEdit],
   )
 
-  return (
-    <FlashList
-      ref={listRef}
-      data={rows}
-      renderItem={renderRow}
-      ListFooterComponent={<PlanActions />}
-      {...ROW_LIST_PROPS}
-      {...scrollProps}
-    />
-  )
-})
-
-/** The targets and the selected view as one virtualised list. `onEdit(itemId)` must keep its identity. */
-export const PlanList = observer(function PlanList({ onEdit }) {
-  // Each control reads the store and is drawn first. The rows follow in an interruptible render.
-  const rows = useDeferredValue(useStores().plan.rows)
-  return <PlanRowList rows={rows} onEdit={onEdit} />
+  return <RowList listRef={listRef} rows={rows} renderItem={renderRow} ListFooterComponent={LIST_FOOTER} />
 })
 
 const styles = StyleSheet.create({

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native'
 
-import { getEquipmentLabel } from '../../domain/catalog/stations'
+import { getEquipmentLabel, MAX_REFINER_SIZE } from '../../domain/catalog/stations'
 import { formatNumber } from '../../domain/text/format'
 import { SPACING } from '../../style/tokens'
 import { Icon } from '../core/Icon'
@@ -8,14 +8,10 @@ import { Text } from '../core/Text'
 import { ItemBanner } from '../item/ItemBanner'
 import { STATION_ICONS } from './stationIcons'
 
-const LARGEST_REFINER_SIZE = 3
-
 function describeEquipment(recipe) {
   if (recipe.station === 'crafting') return 'Crafting menu'
   if (recipe.station === 'cooking') return 'Nutrient Processor'
-  return recipe.refinerSize < LARGEST_REFINER_SIZE
-    ? `${getEquipmentLabel(recipe)} or larger`
-    : getEquipmentLabel(recipe)
+  return recipe.refinerSize < MAX_REFINER_SIZE ? `${getEquipmentLabel(recipe)} or larger` : getEquipmentLabel(recipe)
 }
 
 export function RecipeBanner({ recipe, batchCount }) {

@@ -1,6 +1,7 @@
 import { getOptionIds } from '../catalog/ingredients'
 import { formatCount, formatDuration, formatNumber } from '../text/format'
-import { formatStack } from './phrases'
+import { formatStack } from '../text/itemLinks'
+import {} from './phrases'
 
 /** Returns how many of `itemId` one batch takes. It fills an any-of only if no input requires it. */
 export function getInputQuantity(recipe, itemId) {

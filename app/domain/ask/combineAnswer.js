@@ -1,4 +1,4 @@
-import { matchHeldItems, matchRecipesTakingAll } from '../combine/matchRecipes'
+import { listMissingItemIds, matchHeldItems, matchRecipesTakingAll } from '../combine/matchRecipes'
 import { removeDuplicates } from '../collections'
 import { formatItemLink } from '../text/itemLinks'
 import { countBatchesForInput, createCitation } from './batches'
@@ -12,10 +12,6 @@ function countBatches(recipe, { itemIds, quantity, ingredientQuantity }, optionI
       : [],
   )
   return batchCounts.length > 0 ? Math.min(...batchCounts) : 1
-}
-
-function listMissingItemIds(match) {
-  return removeDuplicates(match.missingInputs.map(input => input.itemId))
 }
 
 function formatOtherResults([bestMatch, ...matches]) {

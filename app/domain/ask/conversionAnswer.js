@@ -1,6 +1,6 @@
 import { getDefaultRecipe, getProducingRecipes } from '../catalog/catalog'
 import { sortByKeys } from '../collections'
-import { formatItemLink } from '../text/itemLinks'
+import { formatItemLink, formatStack } from '../text/itemLinks'
 import {
   countBatchesForInput,
   countBatchesForOutput,
@@ -11,7 +11,7 @@ import {
 } from './batches'
 import { narrowToEquipment } from './equipment'
 import { createIndirectAnswer } from './indirectAnswer'
-import { formatInstruction, formatStack, joinSentences } from './phrases'
+import { formatInstruction, joinSentences } from './phrases'
 import { findRefiningChain, scaleChain } from './refiningChain'
 
 /** Returns the recipes for `itemId` that take any of `ingredientIds`, those that take the most of them first. */

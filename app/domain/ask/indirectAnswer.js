@@ -1,9 +1,9 @@
 import { buildPlan } from '../plan/buildPlan'
 import { formatList } from '../text/format'
-import { formatItemLink } from '../text/itemLinks'
+import { formatItemLink, formatStack } from '../text/itemLinks'
 import { countBatchesForOutput, createCitation } from './batches'
 import { createMakeAnswer } from './makeAnswer'
-import { formatCitation, formatStack, lowerFirstLetter } from './phrases'
+import { formatCitation, lowerFirstLetter } from './phrases'
 import { findSingleInputRecipe } from './refiningChain'
 
 /** Returns `[{ itemId, qty }]`, the totals of those `itemIds` that the plan of `planTarget` needs. */

@@ -3,17 +3,10 @@ import { requiresOwnOutput } from '../catalog/ingredients'
 import { getStackValue } from '../catalog/values'
 import { buildPlan } from '../plan/buildPlan'
 import { formatCount, formatList, formatUnits } from '../text/format'
-import { formatItemLink } from '../text/itemLinks'
+import { formatItemLink, formatStack } from '../text/itemLinks'
 import { citeForOutput, countBatchesForOutput, formatBatchSummary } from './batches'
 import { narrowToEquipment } from './equipment'
-import {
-  formatCitation,
-  formatDefinition,
-  formatInstruction,
-  formatStack,
-  joinSentences,
-  lowerFirstLetter,
-} from './phrases'
+import { formatCitation, formatDefinition, formatInstruction, joinSentences, lowerFirstLetter } from './phrases'
 import { findSingleInputRecipe } from './refiningChain'
 import { createUsesAnswer } from './usesAnswer'
 

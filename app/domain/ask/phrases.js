@@ -2,15 +2,11 @@ import { selectOptionId } from '../catalog/ingredients'
 import { REFINER_LABELS } from '../catalog/stations'
 import { groupByKeys } from '../collections'
 import { formatCount, formatList, formatNumber } from '../text/format'
-import { formatItemLink } from '../text/itemLinks'
+import { formatItemLink, formatStack } from '../text/itemLinks'
 
 // A name can be in any language, so no phrase gives it an article or a plural suffix.
 
 const MAX_LISTED_ITEM_COUNT = 4
-
-export function formatStack(itemId, qty) {
-  return `${formatNumber(qty)} ${formatItemLink(itemId)}`
-}
 
 /** Links the first items and counts the rest: "A, B, C, D and 7 other items". */
 export function formatItemList(itemIds) {

@@ -1,11 +1,12 @@
 import { getDefaultRecipe } from '../catalog/catalog'
 import { getMargin, getStackValue } from '../catalog/values'
 import { listTopProfits } from '../profit/topProfits'
-import { formatNumber, formatUnits } from '../text/format'
+import { formatMargin, formatNumber, formatUnits } from '../text/format'
+import { formatStack } from '../text/itemLinks'
 import { countBatchesForInput, countBatchesForOutput, createCitation } from './batches'
 import { getMachineName } from './equipment'
 import { createMakeAnswer } from './makeAnswer'
-import { formatInstruction, formatStack, joinSentences, lowerFirstLetter } from './phrases'
+import { formatInstruction, joinSentences, lowerFirstLetter } from './phrases'
 
 /** A question that says "craft" falls back to every station. */
 function listEntries(catalog, { itemIds: [itemId], station, refinerSize }) {
@@ -32,9 +33,8 @@ function formatOwnMargin(catalog, itemId, quantity) {
   const recipe = getDefaultRecipe(catalog, itemId)
   if (!recipe) return null
   const batchCount = countBatchesForOutput(recipe, quantity)
-  const margin = getMargin(catalog, recipe) * batchCount
-  const outcome = `${margin < 0 ? 'loses' : 'gains'} ${formatUnits(Math.abs(margin))}`
-  return `Making ${formatStack(itemId, recipe.output.qty * batchCount)} ${margin === 0 ? 'breaks even' : outcome} on its ingredients.`
+  const outcome = lowerFirstLetter(formatMargin(getMargin(catalog, recipe) * batchCount))
+  return `Making ${formatStack(itemId, recipe.output.qty * batchCount)} ${outcome} on its ingredients.`
 }
 
 function formatNoProfit(catalog, parsedQuestion) {

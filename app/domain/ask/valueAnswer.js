@@ -1,7 +1,7 @@
 import { getStackValue } from '../catalog/values'
 import { formatNumber, formatUnits } from '../text/format'
-import { formatItemLink } from '../text/itemLinks'
-import { formatStack, joinSentences } from './phrases'
+import { formatItemLink, formatStack } from '../text/itemLinks'
+import { joinSentences } from './phrases'
 
 function formatValue(catalog, { id: itemId, baseValue }, qty) {
   if (baseValue === null) return `${formatItemLink(itemId)} is a currency of its own, so it has no value in units.`

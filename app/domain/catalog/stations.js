@@ -6,6 +6,8 @@ export const STATION_LABELS = { refiner: 'Refiner', crafting: 'Crafting', cookin
 /** Keyed by `refinerSize`, the number of input slots. */
 export const REFINER_LABELS = { 1: 'Portable Refiner', 2: 'Medium Refiner', 3: 'Large Refiner' }
 
+export const MAX_REFINER_SIZE = 3
+
 /** Returns the smallest refiner that runs `recipe`, or the station label for crafting and cooking. */
 export function getEquipmentLabel(recipe) {
   return recipe.station === 'refiner' ? REFINER_LABELS[recipe.refinerSize] : STATION_LABELS[recipe.station]

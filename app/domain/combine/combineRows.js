@@ -1,7 +1,7 @@
 import { getIngredientLabel } from '../catalog/recipeSummary'
 import { removeDuplicates } from '../collections'
 import { createHeadingRow } from '../rows/rows'
-import { formatCount, formatList, formatUnits } from '../text/format'
+import { formatCount, formatList } from '../text/format'
 
 /** Returns the match's recipe with each held any-of input replaced by the option that prices it. */
 function applyHeldOptions({ recipe, optionIds, missingInputs }) {
@@ -47,12 +47,6 @@ export function buildCombineRows(catalog, heldMatches) {
 export function formatMatchCounts(rows) {
   const headings = rows.filter(row => row.type === 'heading')
   return headings.map(({ title, caption }) => `${title}: ${caption}`).join('. ')
-}
-
-/** 957 gives "Gains 957 units", and -3 gives "Loses 3 units". */
-export function formatMargin(margin) {
-  if (margin === 0) return 'Breaks even'
-  return `${margin > 0 ? 'Gains' : 'Loses'} ${formatUnits(Math.abs(margin))}`
 }
 
 /** Returns "Needs Oxygen", or null if `missingInputs` is empty. */

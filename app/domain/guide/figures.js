@@ -3,13 +3,13 @@ import { getInputValue, getMargin, getStackValue } from '../catalog/values'
 import { buildPlan } from '../plan/buildPlan'
 import { getBatchesPerHour } from '../profit/rankings'
 import { formatList, formatNumber, formatUnits } from '../text/format'
-import { formatItemLink } from '../text/itemLinks'
+import { formatStack } from '../text/itemLinks'
 
 // In guide text, `{{name:id}}` stands for a figure of the item or recipe `id`.
 const FIGURE_PATTERN = /\{\{(\w+):([a-z0-9-]+)\}\}/g
 
-function formatStack({ itemId, qty }) {
-  return `${formatNumber(qty)} ${formatItemLink(itemId)}`
+function formatStackList(stacks) {
+  return formatList(stacks.map(({ itemId, qty }) => formatStack(itemId, qty)))
 }
 
 function formatInputs(recipe, batchCount) {
@@ -17,18 +17,17 @@ function formatInputs(recipe, batchCount) {
     itemId: getDefaultOptionId(input),
     qty: Math.round(input.qty * batchCount),
   }))
-  return formatList(stacks.map(formatStack))
+  return formatStackList(stacks)
 }
 
 export const ITEM_FIGURES = {
   value: (catalog, itemId) => formatUnits(getStackValue(catalog, { itemId, qty: 1 })),
-  materials: (catalog, itemId) =>
-    formatList(buildPlan(catalog, { targets: [{ itemId, qty: 1 }] }).materials.map(formatStack)),
+  materials: (catalog, itemId) => formatStackList(buildPlan(catalog, { targets: [{ itemId, qty: 1 }] }).materials),
 }
 
 export const RECIPE_FIGURES = {
   inputs: (catalog, recipe) => formatInputs(recipe, 1),
-  output: (catalog, recipe) => formatStack(recipe.output),
+  output: (catalog, recipe) => formatStack(recipe.output.itemId, recipe.output.qty),
   inputValue: (catalog, recipe) => formatUnits(getInputValue(catalog, recipe)),
   outputValue: (catalog, recipe) => formatUnits(getStackValue(catalog, recipe.output)),
   margin: (catalog, recipe) => formatUnits(getMargin(catalog, recipe)),

@@ -18,6 +18,12 @@ export function formatUnits(value) {
   return formatCount(value, 'unit')
 }
 
+/** 957 gives "Gains 957 units", and -3 gives "Loses 3 units". */
+export function formatMargin(margin) {
+  if (margin === 0) return 'Breaks even'
+  return `${margin > 0 ? 'Gains' : 'Loses'} ${formatUnits(Math.abs(margin))}`
+}
+
 function formatTwoUnits(minorTotal, minorPerMajor, majorUnit, minorUnit) {
   const majorText = `${formatNumber(Math.floor(minorTotal / minorPerMajor))} ${majorUnit}`
   const remainder = minorTotal % minorPerMajor

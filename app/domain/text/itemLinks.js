@@ -1,10 +1,16 @@
 import { getItemName } from '../catalog/itemNames'
+import { formatNumber } from './format'
 
 // Linked text is a string in which `[[item-id]]` stands for the item's name in the current name language.
 const ITEM_LINK_PATTERN = /\[\[([a-z0-9-]+)\]\]/
 
 export function formatItemLink(itemId) {
   return `[[${itemId}]]`
+}
+
+/** ("salt", 1200) gives "1,200 [[salt]]". */
+export function formatStack(itemId, qty) {
+  return `${formatNumber(qty)} ${formatItemLink(itemId)}`
 }
 
 /** Splits `linkedText` into `{ text }` and `{ itemId }` segments. */

@@ -1,4 +1,5 @@
-import { buildCombineRows, formatMargin, formatMissingInputs } from '../../../app/domain/combine/combineRows'
+import { buildCombineRows, formatMissingInputs } from '../../../app/domain/combine/combineRows'
+import { formatMargin } from '../../../app/domain/text/format'
 import { matchHeldItems } from '../../../app/domain/combine/matchRecipes'
 import { isIngredient } from '../../../app/domain/combine/suggestItems'
 import { catalog } from '../../support/catalog'
