@@ -1,10 +1,12 @@
 import { createContext, useContext } from 'react'
 
+export const SINGLE_PANE = { role: 'single' }
+
 /**
  * Describes the pane that contains a screen. `role` is `single`, or `list` or `detail` in a tablet's split layout.
  * The list pane also has `selectedRoute`, the page that it opened, and `isTabFocused`. The detail pane has its `width`.
  */
-export const PaneContext = createContext({ role: 'single' })
+export const PaneContext = createContext(SINGLE_PANE)
 
 export function usePane() {
   return useContext(PaneContext)

@@ -2,12 +2,11 @@ import { NavigationProvider, useIsFocused } from '@react-navigation/native'
 import { useMemo } from 'react'
 import { useWindowDimensions, View } from 'react-native'
 
-import { PaneContext } from '../context/PaneContext'
+import { PaneContext, SINGLE_PANE } from '../context/PaneContext'
 import { createStylesHook } from '../style/createStylesHook'
 import { RAIL_WIDTH } from '../style/tokens'
 
 const LIST_PANE_MAX_WIDTH = 400
-const SINGLE_PANE = { role: 'single' }
 
 function ListPane({ state, descriptors, width, RootScreen }) {
   const styles = useStyles()

@@ -7,6 +7,7 @@ import { restoreAnswer, serializeAnswer, trimHistory } from '../domain/ask/histo
 import { createModelContext } from '../domain/ask/modelPrompt'
 import { formatStreamedText } from '../domain/ask/modelText'
 import { MAX_QUESTION_LENGTH } from '../domain/question/parseQuestion'
+import { collapseWhitespace } from '../domain/text/format'
 import { withTimeout } from '../domain/timeout'
 
 export const MODEL_TIMEOUT_MS = 15_000
@@ -69,7 +70,7 @@ export class AskStore {
 
   /** `draft` without surplus white space. */
   get question() {
-    return this.draft.replace(/\s+/g, ' ').trim()
+    return collapseWhitespace(this.draft)
   }
 
   get isQuestionTooLong() {

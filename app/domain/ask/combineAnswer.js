@@ -1,7 +1,8 @@
 import { listMissingItemIds, matchHeldItems, matchRecipesTakingAll } from '../combine/matchRecipes'
 import { removeDuplicates } from '../collections'
 import { formatItemLink } from '../text/itemLinks'
-import { countBatchesForInput, createCitation } from './batches'
+import { countBatchesForInput } from './batches'
+import { createCitation } from './citations'
 import { formatInstruction, formatItemList, joinSentences, lowerFirstLetter } from './phrases'
 
 /** The scarcest item that has a quantity limits the batches. */

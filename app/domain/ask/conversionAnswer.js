@@ -1,17 +1,11 @@
 import { getDefaultRecipe, getProducingRecipes } from '../catalog/catalog'
 import { sortByKeys } from '../collections'
 import { formatItemLink, formatStack } from '../text/itemLinks'
-import {
-  countBatchesForInput,
-  countBatchesForOutput,
-  createCitation,
-  formatBatchSummary,
-  formatShortfall,
-  getInputQuantity,
-} from './batches'
+import { countBatchesForInput, countBatchesForOutput, getInputQuantity } from './batches'
+import { createCitation } from './citations'
 import { narrowToEquipment } from './equipment'
 import { createIndirectAnswer } from './indirectAnswer'
-import { formatInstruction, joinSentences } from './phrases'
+import { formatBatchSummary, formatInstruction, formatShortfall, joinSentences } from './phrases'
 import { findRefiningChain, scaleChain } from './refiningChain'
 
 /** Returns the recipes for `itemId` that take any of `ingredientIds`, those that take the most of them first. */

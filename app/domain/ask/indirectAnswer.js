@@ -1,7 +1,8 @@
 import { buildPlan } from '../plan/buildPlan'
 import { formatList } from '../text/format'
-import { formatItemLink, formatStack } from '../text/itemLinks'
-import { countBatchesForOutput, createCitation } from './batches'
+import { formatItemLink, formatStackList } from '../text/itemLinks'
+import { countBatchesForOutput } from './batches'
+import { createCitation } from './citations'
 import { createMakeAnswer } from './makeAnswer'
 import { formatCitation, lowerFirstLetter } from './phrases'
 import { findSingleInputRecipe } from './refiningChain'
@@ -26,7 +27,7 @@ function explainIngredients(catalog, makeAnswer, [itemId, ...ingredientIds]) {
   const [citation] = makeAnswer.citations
   const stacks = listDemand(catalog, makeAnswer.planTarget, ingredientIds)
   if (stacks.length > 0) {
-    const stackList = formatList(stacks.map(stack => formatStack(stack.itemId, stack.qty)))
+    const stackList = formatStackList(stacks)
     return { text: `${formatCitation(catalog, citation)} Making those ingredients takes ${stackList} in all.` }
   }
 

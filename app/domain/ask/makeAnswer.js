@@ -2,11 +2,19 @@ import { getDefaultRecipe, getProducingRecipes } from '../catalog/catalog'
 import { requiresOwnOutput } from '../catalog/ingredients'
 import { getStackValue } from '../catalog/values'
 import { buildPlan } from '../plan/buildPlan'
-import { formatCount, formatList, formatUnits } from '../text/format'
-import { formatItemLink, formatStack } from '../text/itemLinks'
-import { citeForOutput, countBatchesForOutput, formatBatchSummary } from './batches'
+import { formatCount, formatUnits } from '../text/format'
+import { formatItemLink, formatStackList } from '../text/itemLinks'
+import { countBatchesForOutput } from './batches'
+import { citeForOutput } from './citations'
 import { narrowToEquipment } from './equipment'
-import { formatCitation, formatDefinition, formatInstruction, joinSentences, lowerFirstLetter } from './phrases'
+import {
+  formatBatchSummary,
+  formatCitation,
+  formatDefinition,
+  formatInstruction,
+  joinSentences,
+  lowerFirstLetter,
+} from './phrases'
 import { findSingleInputRecipe } from './refiningChain'
 import { createUsesAnswer } from './usesAnswer'
 
@@ -27,7 +35,7 @@ function createGatherAnswer(catalog, item, quantity) {
 function formatMaterials(catalog, planTarget) {
   const { materials, steps } = buildPlan(catalog, { targets: [planTarget] })
   if (steps.length < 2 || materials.length > MAX_LISTED_MATERIAL_COUNT) return null
-  return `From scratch, that takes ${formatList(materials.map(({ itemId, qty }) => formatStack(itemId, qty)))}.`
+  return `From scratch, that takes ${formatStackList(materials)}.`
 }
 
 function formatClosingSentence(catalog, recipes, output) {

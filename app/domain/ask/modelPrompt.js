@@ -1,4 +1,5 @@
 import { formatRecipeSentence, summarizeRecipe } from '../catalog/recipeSummary'
+import { collapseWhitespace } from '../text/format'
 
 /** Constant, so that no text from the player can act as an instruction. */
 export const MODEL_INSTRUCTIONS = [
@@ -22,5 +23,5 @@ export function createModelContext(catalog, citations, nameLang, preferredItemId
 /** `recipes` is the result of `createModelContext`. The question is one line, so it cannot imitate a recipe line. */
 export function formatModelPrompt(question, recipes) {
   const recipeLines = recipes.map(({ id, text }) => `[${id}] ${text}`)
-  return ['Recipes:', ...recipeLines, '', `Question: ${question.replace(/\s+/g, ' ').trim()}`].join('\n')
+  return ['Recipes:', ...recipeLines, '', `Question: ${collapseWhitespace(question)}`].join('\n')
 }

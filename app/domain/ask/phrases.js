@@ -1,8 +1,9 @@
 import { selectOptionId } from '../catalog/ingredients'
 import { REFINER_LABELS } from '../catalog/stations'
 import { groupByKeys } from '../collections'
-import { formatCount, formatList, formatNumber } from '../text/format'
+import { formatCount, formatDuration, formatList, formatNumber } from '../text/format'
 import { formatItemLink, formatStack } from '../text/itemLinks'
+import { getInputQuantity } from './batches'
 
 // A name can be in any language, so no phrase gives it an article or a plural suffix.
 
@@ -65,4 +66,21 @@ export function formatInstruction(catalog, recipe, batchCount = 1, preferredItem
 
 export function formatCitation(catalog, { recipeId, batchCount }, preferredItemIds) {
   return formatInstruction(catalog, catalog.recipesById.get(recipeId), batchCount, preferredItemIds)
+}
+
+/** Returns a sentence if `heldQuantity` of `itemId` cannot supply `batchCount` batches, otherwise null. */
+export function formatShortfall(recipe, batchCount, itemId, heldQuantity) {
+  const missingQuantity = getInputQuantity(recipe, itemId) * batchCount - heldQuantity
+  return heldQuantity && missingQuantity > 0 ? `You are ${formatStack(itemId, missingQuantity)} short.` : null
+}
+
+/** Returns a sentence with the refiner time and any output beyond `quantity`, or null if there is neither. */
+export function formatBatchSummary(recipe, batchCount, quantity) {
+  const leftoverQuantity = quantity ? recipe.output.qty * batchCount - quantity : 0
+  const hasDuration = recipe.timeSec !== null && batchCount > 1
+  if (!hasDuration && leftoverQuantity === 0) return null
+
+  const duration = hasDuration ? ` and takes ${formatDuration(recipe.timeSec * batchCount)}` : ''
+  const leftover = leftoverQuantity > 0 ? `, with ${formatNumber(leftoverQuantity)} left over` : ''
+  return `That is ${formatCount(batchCount, 'batch', 'batches')}${duration}${leftover}.`
 }

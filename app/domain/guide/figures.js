@@ -2,15 +2,11 @@ import { getDefaultOptionId } from '../catalog/ingredients'
 import { getInputValue, getMargin, getStackValue } from '../catalog/values'
 import { buildPlan } from '../plan/buildPlan'
 import { getBatchesPerHour } from '../profit/rankings'
-import { formatList, formatNumber, formatUnits } from '../text/format'
-import { formatStack } from '../text/itemLinks'
+import { formatNumber, formatUnits } from '../text/format'
+import { formatStack, formatStackList } from '../text/itemLinks'
 
 // In guide text, `{{name:id}}` stands for a figure of the item or recipe `id`.
 const FIGURE_PATTERN = /\{\{(\w+):([a-z0-9-]+)\}\}/g
-
-function formatStackList(stacks) {
-  return formatList(stacks.map(({ itemId, qty }) => formatStack(itemId, qty)))
-}
 
 function formatInputs(recipe, batchCount) {
   const stacks = recipe.inputs.map(input => ({

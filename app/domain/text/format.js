@@ -45,3 +45,8 @@ export function formatList(phrases, conjunction = 'and') {
   if (phrases.length < 2) return phrases.join('')
   return `${phrases.slice(0, -1).join(', ')} ${conjunction} ${phrases[phrases.length - 1]}`
 }
+
+/** Trims `text` and replaces each run of white space, line breaks included, with one space. */
+export function collapseWhitespace(text) {
+  return text.replace(/\s+/g, ' ').trim()
+}

@@ -1,5 +1,5 @@
 import { getItemName } from '../catalog/itemNames'
-import { formatNumber } from './format'
+import { formatList, formatNumber } from './format'
 
 // Linked text is a string in which `[[item-id]]` stands for the item's name in the current name language.
 const ITEM_LINK_PATTERN = /\[\[([a-z0-9-]+)\]\]/
@@ -11,6 +11,11 @@ export function formatItemLink(itemId) {
 /** ("salt", 1200) gives "1,200 [[salt]]". */
 export function formatStack(itemId, qty) {
   return `${formatNumber(qty)} ${formatItemLink(itemId)}`
+}
+
+/** Lists `stacks`, each `{ itemId, qty }`: "2 [[salt]] and 1 [[oxygen]]". */
+export function formatStackList(stacks) {
+  return formatList(stacks.map(({ itemId, qty }) => formatStack(itemId, qty)))
 }
 
 /** Splits `linkedText` into `{ text }` and `{ itemId }` segments. */
