@@ -21,7 +21,7 @@ function listSubstituteIds(recipe, excludedItemIds = []) {
 function recommendRecipes(catalog, parsedQuestion, allRecipes, emptyText) {
   if (allRecipes.length === 0) {
     const makeAnswer = createMakeAnswer(catalog, parsedQuestion)
-    return { ...makeAnswer, text: joinSentences(emptyText, makeAnswer.text), isFromRecipes: false }
+    return { ...makeAnswer, text: joinSentences(emptyText, makeAnswer.summary), isFromRecipes: false }
   }
   const { recipes } = narrowToEquipment(allRecipes, parsedQuestion)
   const citations = citeForOutput(recipes, parsedQuestion.quantity)

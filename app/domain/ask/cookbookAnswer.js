@@ -35,7 +35,7 @@ function selectAnswerCreator({ intent, itemIds, excludedItemIds = [], hasSeveral
 /**
  * Answers the result of `parseQuestion` from the dataset alone.
  *
- * - `text`: English sentences with `[[item-id]]` links.
+ * - `text`: one or two English sentences with `[[item-id]]` links.
  * - `citations`: the recipe cards, each `{ recipeId, batchCount }` with an optional `note`.
  * - `contextCitations`: the recipes for the on-device model. It is empty if they cannot answer the question.
  * - `planTarget`: `{ itemId, qty, recipeId }` for "Add to plan", or null.

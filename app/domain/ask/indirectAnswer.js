@@ -43,7 +43,7 @@ function explainIngredients(catalog, makeAnswer, [itemId, ...ingredientIds]) {
   }
 
   const ingredientList = formatList(ingredientIds.map(formatItemLink), 'or')
-  return { text: `No recipe makes ${formatItemLink(itemId)} directly from ${ingredientList}. ${makeAnswer.text}` }
+  return { text: `No recipe makes ${formatItemLink(itemId)} directly from ${ingredientList}. ${makeAnswer.summary}` }
 }
 
 /** Answers "how much Y for X" where no recipe for X takes Y, although an earlier step of its plan may. */

@@ -9,9 +9,10 @@ import { citeForOutput } from './citations'
 import { narrowToEquipment } from './equipment'
 import {
   formatBatchSummary,
-  formatCitation,
   formatDefinition,
   formatInstruction,
+  formatOneSentenceDefinition,
+  joinAsClauses,
   joinSentences,
   lowerFirstLetter,
 } from './phrases'
@@ -24,8 +25,12 @@ function createGatherAnswer(catalog, item, quantity) {
   const recipes = getProducingRecipes(catalog, item.id)
   const recipe = recipes.find(candidate => !requiresOwnOutput(candidate))
   const instruction = recipe && formatInstruction(catalog, recipe, countBatchesForOutput(recipe, quantity))
+  const summary = formatOneSentenceDefinition(item)
   return {
-    text: joinSentences(formatDefinition(item), instruction && `You can also ${lowerFirstLetter(instruction)}`),
+    text: instruction
+      ? joinSentences(summary, `You can also ${lowerFirstLetter(instruction)}`)
+      : formatDefinition(item),
+    summary,
     citations: citeForOutput(recipes, quantity),
     isFromRecipes: false,
   }
@@ -49,7 +54,10 @@ function formatClosingSentence(catalog, recipes, output) {
   return `That is worth ${formatUnits(getStackValue(catalog, output))}.`
 }
 
-/** Answers "how do I make X" where the question names no ingredient. */
+/**
+ * Answers "how do I make X" where the question names no ingredient. The result also has a `summary`: the answer in one
+ * sentence, for a caller that adds a sentence of its own.
+ */
 export function createMakeAnswer(catalog, parsedQuestion) {
   const { itemIds, quantity, station } = parsedQuestion
   const item = catalog.itemsById.get(itemIds[0])
@@ -73,9 +81,20 @@ export function createMakeAnswer(catalog, parsedQuestion) {
     text: unsuitableMachine
       ? joinSentences(`You can’t make ${formatItemLink(item.id)} in ${unsuitableMachine}.`, instruction)
       : joinSentences(instruction, detail),
+    summary: instruction,
     citations: citeForOutput(recipes, quantity),
     planTarget,
   }
+}
+
+/** More than two products share one sentence, which has no room for the description of a gathered item. */
+function formatProductList(itemIds, answers) {
+  if (answers.length <= 2) return joinSentences(...answers.map(answer => answer.summary))
+  return joinAsClauses(
+    answers.map(({ summary, planTarget }, index) =>
+      planTarget ? summary : `Gather ${formatItemLink(itemIds[index])}.`,
+    ),
+  )
 }
 
 /** Answers "how do I make X and Y" with the first recipe of each. */
@@ -84,11 +103,8 @@ export function createProductListAnswer(catalog, { itemIds, quantity, ingredient
   const answers = itemIds.map((itemId, index) =>
     createMakeAnswer(catalog, { itemIds: [itemId], quantity: quantities[index] }),
   )
-  const sentences = answers.map(({ text, citations, planTarget }) =>
-    planTarget ? formatCitation(catalog, citations[0]) : text,
-  )
   return {
-    text: joinSentences(...sentences),
+    text: formatProductList(itemIds, answers),
     citations: answers.flatMap(answer => answer.citations.slice(0, 1)),
     isFromRecipes: answers.every(answer => answer.planTarget),
   }

@@ -8,6 +8,7 @@ import { getInputQuantity } from './batches'
 // A name can be in any language, so no phrase gives it an article or a plural suffix.
 
 const MAX_LISTED_ITEM_COUNT = 4
+const SENTENCE_BOUNDARY_PATTERN = /(?<=\.) /
 
 /** Links the first items and counts the rest: "A, B, C, D and 7 other items". */
 export function formatItemList(itemIds) {
@@ -26,9 +27,20 @@ export function lowerFirstLetter(sentence) {
   return sentence[0].toLowerCase() + sentence.slice(1)
 }
 
-/** The item's name, then its description. */
+/** Joins `sentences` into one, with semicolons. */
+export function joinAsClauses([firstSentence, ...otherSentences]) {
+  const clauses = [firstSentence, ...otherSentences.map(lowerFirstLetter)].map(sentence => sentence.slice(0, -1))
+  return `${clauses.join('; ')}.`
+}
+
+/** The item's name, then its description, which has one or two sentences. */
 export function formatDefinition(item) {
   return `${formatItemLink(item.id)} – ${lowerFirstLetter(item.description.en)}`
+}
+
+/** Like `formatDefinition`, for an answer that has another sentence. */
+export function formatOneSentenceDefinition(item) {
+  return joinAsClauses(formatDefinition(item).split(SENTENCE_BOUNDARY_PATTERN))
 }
 
 /** Names `ingredient`, to follow a quantity. */

@@ -7,7 +7,7 @@ import { countBatchesForInput, countBatchesForOutput } from './batches'
 import { createCitation } from './citations'
 import { getMachineName } from './equipment'
 import { createMakeAnswer } from './makeAnswer'
-import { formatInstruction, joinSentences, lowerFirstLetter } from './phrases'
+import { formatInstruction, joinAsClauses, joinSentences, lowerFirstLetter } from './phrases'
 
 /** A question that says "craft" falls back to every station. */
 function listEntries(catalog, { itemIds: [itemId], station, refinerSize }) {
@@ -46,10 +46,11 @@ function formatNoProfit(catalog, parsedQuestion) {
   return `${sale}: no recipe with everyday ingredients adds to that${machineName ? ` in ${machineName}` : ''}.`
 }
 
-function formatBestEntry(catalog, { recipe, margin, marginPerHour }, batchCount, itemIds) {
+/** Returns two sentences: the instruction and its margin. */
+function describeBestEntry(catalog, { recipe, margin, marginPerHour }, batchCount, itemIds) {
   const instruction = lowerFirstLetter(formatInstruction(catalog, recipe, batchCount, itemIds))
   const rate = marginPerHour ? `, or ${formatUnits(marginPerHour)} an hour if you keep it supplied` : ''
-  return `For the best return, ${instruction} That gains ${formatUnits(margin * batchCount)}${rate}.`
+  return [`For the best return, ${instruction}`, `That gains ${formatUnits(margin * batchCount)}${rate}.`]
 }
 
 /** Answers "how do I make money" with the top of the Guide's ranking. */
@@ -62,13 +63,15 @@ export function createProfitAnswer(catalog, parsedQuestion) {
   const entries = listEntries(catalog, parsedQuestion).map(entry => removeUnreachableRate(catalog, entry))
   const citations = entries.map(entry => createProfitCitation(entry, itemId, quantity))
   const [bestEntry] = entries
+  const ownMarginText =
+    itemId && bestEntry?.recipe.output.itemId !== itemId && formatOwnMargin(catalog, itemId, quantity)
+  const adviceSentences = bestEntry
+    ? describeBestEntry(catalog, bestEntry, citations[0].batchCount, itemIds)
+    : [formatNoProfit(catalog, parsedQuestion)]
   return {
-    text: joinSentences(
-      itemId && bestEntry?.recipe.output.itemId !== itemId && formatOwnMargin(catalog, itemId, quantity),
-      bestEntry
-        ? formatBestEntry(catalog, bestEntry, citations[0].batchCount, itemIds)
-        : formatNoProfit(catalog, parsedQuestion),
-    ),
+    text: ownMarginText
+      ? joinSentences(ownMarginText, joinAsClauses(adviceSentences))
+      : joinSentences(...adviceSentences),
     citations,
   }
 }

@@ -6,7 +6,13 @@ import { formatItemLink } from '../text/itemLinks'
 import { countBatchesForInput } from './batches'
 import { createCitation } from './citations'
 import { narrowToEquipment } from './equipment'
-import { formatDefinition, formatInstruction, formatItemList, formatShortfall, joinSentences } from './phrases'
+import {
+  formatInstruction,
+  formatItemList,
+  formatOneSentenceDefinition,
+  formatShortfall,
+  joinSentences,
+} from './phrases'
 import { findRefiningChain } from './refiningChain'
 
 const MISSION_GROUP_ID = 'mission-items'
@@ -42,16 +48,17 @@ function formatOtherUses(catalog, itemId, [firstRecipe, ...otherRecipes]) {
   return productIds.length > 0 && `You can also use ${formatItemLink(itemId)} for ${formatItemList(productIds)}.`
 }
 
-function formatUses(catalog, itemId, quantity, recipes) {
+/** Returns `{ summary, detail }`, one sentence each. `detail` is optional. */
+function describeUses(catalog, itemId, quantity, recipes) {
   const [recipe] = recipes
   if (!quantity && recipe.inputs.length > 1 && recipes.length > MAX_PRODUCT_COUNT_FOR_INSTRUCTION) {
-    return `Use ${formatItemLink(itemId)} to make ${formatItemList(listProductIds(recipes, itemId))}.`
+    return { summary: `Use ${formatItemLink(itemId)} to make ${formatItemList(listProductIds(recipes, itemId))}.` }
   }
   const batchCount = countBatchesForInput(recipe, itemId, quantity)
-  return joinSentences(
-    formatInstruction(catalog, recipe, batchCount, [itemId]),
-    formatShortfall(recipe, batchCount, itemId, quantity) ?? formatOtherUses(catalog, itemId, recipes),
-  )
+  return {
+    summary: formatInstruction(catalog, recipe, batchCount, [itemId]),
+    detail: formatShortfall(recipe, batchCount, itemId, quantity) ?? formatOtherUses(catalog, itemId, recipes),
+  }
 }
 
 /** Answers "what is X for". */
@@ -60,17 +67,18 @@ export function createUsesAnswer(catalog, parsedQuestion) {
   const [itemId] = itemIds
   const allRecipes = getConsumingRecipes(catalog, itemId)
   if (allRecipes.length === 0) {
-    const definition = formatDefinition(catalog.itemsById.get(itemId))
+    const definition = formatOneSentenceDefinition(catalog.itemsById.get(itemId))
     return { text: joinSentences(definition, 'No refiner, crafting or cooking recipe takes it.'), citations: [] }
   }
 
   const { recipes: matchingRecipes, unsuitableMachine } = narrowToEquipment(allRecipes, parsedQuestion)
   const recipes = selectRecipePerProduct(catalog, matchingRecipes, itemId)
+  const { summary, detail } = describeUses(catalog, itemId, quantity, recipes)
   return {
-    text: joinSentences(
-      unsuitableMachine && `No recipe takes ${formatItemLink(itemId)} in ${unsuitableMachine}.`,
-      formatUses(catalog, itemId, quantity, recipes),
-    ),
+    text: unsuitableMachine
+      ? joinSentences(`No recipe takes ${formatItemLink(itemId)} in ${unsuitableMachine}.`, summary)
+      : joinSentences(summary, detail),
+    summary,
     citations: recipes.map(recipe => createCitation(recipe, countBatchesForInput(recipe, itemId, quantity))),
   }
 }

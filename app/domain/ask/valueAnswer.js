@@ -1,7 +1,7 @@
 import { getStackValue } from '../catalog/values'
 import { formatNumber, formatUnits } from '../text/format'
 import { formatItemLink, formatStack } from '../text/itemLinks'
-import { joinSentences } from './phrases'
+import { joinAsClauses, joinSentences } from './phrases'
 
 function formatValue(catalog, { id: itemId, baseValue }, qty) {
   if (baseValue === null) return `${formatItemLink(itemId)} is a currency of its own, so it has no value in units.`
@@ -16,7 +16,7 @@ export function createValueAnswer(catalog, { itemIds, quantity, ingredientQuanti
   const quantities = [quantity, ingredientQuantity]
   return {
     text: joinSentences(
-      ...items.map((item, index) => formatValue(catalog, item, quantities[index] ?? 1)),
+      joinAsClauses(items.map((item, index) => formatValue(catalog, item, quantities[index] ?? 1))),
       items.some(item => item.baseValue !== null) && 'Prices vary by star system.',
     ),
     citations: [],

@@ -19,3 +19,7 @@ test('recommends the recipe that multiplies the item', () => {
 test('says when no recipe multiplies the item', () => {
   expect(getText('make', ['bread'], { asksToMultiply: true })).toMatch(/^No single recipe multiplies Bread\./)
 })
+
+test('says where to get a gathered item that no recipe multiplies', () => {
+  expect(getText('make', ['storm-crystal'], { asksToMultiply: true })).toMatch(/Analysis Visor .* storm is raging\.$/)
+})

@@ -38,6 +38,10 @@ describe('make', () => {
     expect(getText('make', ['carbon'])).toMatch(/^Carbon – .* with the Mining Laser\. You can also refine /)
   })
 
+  test('gives the description as written for a gathered item without a recipe', () => {
+    expect(getText('make', ['storm-crystal'])).toMatch(/^Storm Crystal – a valuable crystal .* planets\. Find it with /)
+  })
+
   test('does not recommend a recipe that needs the gathered item itself', () => {
     expect(getText('make', ['copper'])).not.toContain('You can also')
   })
@@ -70,6 +74,12 @@ describe('make', () => {
     const fields = { hasSeveralProducts: true, quantity: 2, ingredientQuantity: 3 }
     expect(getText('make', ['glass', 'metal-plating'], fields)).toBe(
       'Craft 2 Glass from 80 Frost Crystal. Craft 3 Metal Plating from 150 Ferrite Dust.',
+    )
+  })
+
+  test('gives one clause for each of three products', () => {
+    expect(getText('make', ['glass', 'metal-plating', 'gold'], { hasSeveralProducts: true })).toBe(
+      'Craft 1 Glass from 40 Frost Crystal; craft 1 Metal Plating from 50 Ferrite Dust; gather Gold.',
     )
   })
 
