@@ -4,7 +4,7 @@ import * as v from 'valibot'
 import { groupByStation } from '../domain/catalog/stations'
 import { arePinListsEqual, mergePins } from '../domain/pins/mergePins'
 import { movePin } from '../domain/pins/movePin'
-import { createPin, listVisiblePins, pinSchema, removeObsoletePins, updatePin } from '../domain/pins/pin'
+import { createPin, listVisiblePins, pinSchema, replaceObsoletePins, updatePin } from '../domain/pins/pin'
 
 const PINS_RECORD = { key: 'pins', schema: v.array(pinSchema), defaultValue: [], migrations: [] }
 
@@ -73,7 +73,7 @@ export class PinStore {
   applyRemotePins(remotePins) {
     const nowMs = this.#getNowMs()
     const dataset = { catalog: this.#catalog, datasetVersion: this.#datasetVersion }
-    const pins = removeObsoletePins(mergePins(this.allPins, remotePins, nowMs), dataset, nowMs)
+    const pins = replaceObsoletePins(mergePins(this.allPins, remotePins, nowMs), dataset, nowMs)
 
     const hasChanged =
       pins.length !== this.pinsByRecipeId.size || pins.some(pin => pin !== this.pinsByRecipeId.get(pin.recipeId))

@@ -1,6 +1,6 @@
 import { autorun } from 'mobx'
 
-import { createWidgetSnapshot } from '../domain/pins/widgetSnapshot'
+import { createWidgetSnapshot } from '../domain/system/widgetSnapshot'
 import { startSystemSearchIndexing } from './systemSearchIndexing'
 
 /** Keeps the widget, system search and the native appearance up to date. Returns a function that stops the updates. */

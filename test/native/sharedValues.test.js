@@ -1,6 +1,6 @@
 import { getProducingRecipes } from '../../app/domain/catalog/catalog'
 import { parseDeepLink } from '../../app/domain/links/deepLinks'
-import { createWidgetSnapshot } from '../../app/domain/pins/widgetSnapshot'
+import { createWidgetSnapshot } from '../../app/domain/system/widgetSnapshot'
 import { encodeWidgetSnapshot } from '../../app/domain/system/encodeWidgetSnapshot'
 import markGeometry from '../../app/style/markGeometry.json'
 import { COLORS } from '../../app/style/tokens'

@@ -1,6 +1,6 @@
 import { Appearance } from 'react-native'
 
-import { createWidgetSnapshot } from '../../app/domain/pins/widgetSnapshot'
+import { createWidgetSnapshot } from '../../app/domain/system/widgetSnapshot'
 import { encodeWidgetSnapshot } from '../../app/domain/system/encodeWidgetSnapshot'
 import { createSearchEntry } from '../../app/domain/system/searchEntries'
 import { SystemIntegrationAdapter } from '../../app/platform/SystemIntegrationAdapter'

@@ -50,7 +50,7 @@ export function listVisiblePins(pins, catalog) {
 }
 
 /** Replaces each pin whose recipe left the dataset with a tombstone. A pin from a newer dataset is kept. */
-export function removeObsoletePins(pins, { catalog, datasetVersion }, nowMs) {
+export function replaceObsoletePins(pins, { catalog, datasetVersion }, nowMs) {
   return pins.map(pin => {
     const isFromNewerDataset = pin.datasetVersion > datasetVersion
     const isObsolete = !pin.deleted && !isFromNewerDataset && !catalog.recipesById.has(pin.recipeId)

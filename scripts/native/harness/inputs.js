@@ -1,7 +1,7 @@
 // The input data for Swift. foundationSwift.test.mjs bundles this file, because Node cannot import the app's source.
 import { dataset } from '../../../app/dataset'
 import { createCatalog } from '../../../app/domain/catalog/catalog'
-import { createWidgetSnapshot } from '../../../app/domain/pins/widgetSnapshot'
+import { createWidgetSnapshot } from '../../../app/domain/system/widgetSnapshot'
 import { encodeWidgetSnapshot } from '../../../app/domain/system/encodeWidgetSnapshot'
 import { createSearchEntry } from '../../../app/domain/system/searchEntries'
 

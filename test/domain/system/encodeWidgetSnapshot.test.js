@@ -1,4 +1,4 @@
-import { createWidgetSnapshot } from '../../../app/domain/pins/widgetSnapshot'
+import { createWidgetSnapshot } from '../../../app/domain/system/widgetSnapshot'
 import { encodeWidgetSnapshot } from '../../../app/domain/system/encodeWidgetSnapshot'
 import { GLYPH_MAP } from '../../../scripts/dataset/icons'
 import { catalog } from '../../support/catalog'
