@@ -1,3 +1,4 @@
+const { COLORS } = require('./app/style/tokens')
 const { version } = require('./package.json')
 const { assertValidDataset } = require('./scripts/dataset/assertValidDataset')
 
@@ -55,7 +56,7 @@ module.exports = {
     adaptiveIcon: {
       foregroundImage: './assets/images/adaptive-icon.png',
       monochromeImage: './assets/images/adaptive-icon.png',
-      backgroundColor: '#282521',
+      backgroundColor: COLORS.dark.surface,
     },
   },
   // Compiles targets/app/ into the app target, where Xcode looks for App Intents.
@@ -69,8 +70,8 @@ module.exports = {
       {
         image: './assets/images/splash.png',
         imageWidth: 200,
-        backgroundColor: '#fafaf7',
-        dark: { image: './assets/images/splash.png', backgroundColor: '#1a1816' },
+        backgroundColor: COLORS.light.background,
+        dark: { image: './assets/images/splash.png', backgroundColor: COLORS.dark.background },
       },
     ],
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],

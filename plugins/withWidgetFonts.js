@@ -2,9 +2,9 @@ const { withDangerousMod } = require('expo/config-plugins')
 const fs = require('node:fs')
 const path = require('node:path')
 
-const { GLYPH_FONT_MODULE } = require('../scripts/dataset/icons')
+const { GLYPH_FONT_MODULE, SYMBOL_FONT_MODULE } = require('../scripts/dataset/icons')
 
-const TILE_FONT_MODULES = ['@expo-google-fonts/eb-garamond/700Bold/EBGaramond_700Bold.ttf', GLYPH_FONT_MODULE]
+const TILE_FONT_MODULES = [SYMBOL_FONT_MODULE, GLYPH_FONT_MODULE]
 // An Android launcher draws a widget's text with system fonts only.
 const IOS_TEXT_FONT_MODULES = [
   '@expo-google-fonts/eb-garamond/500Medium/EBGaramond_500Medium.ttf',

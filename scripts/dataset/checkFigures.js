@@ -1,6 +1,5 @@
+const { FIGURE_PATTERN } = require('../../app/domain/text/markup')
 const { isText } = require('./checks')
-
-const FIGURE_PATTERN = /\{\{(\w+):([a-z0-9-]+)\}\}/g
 
 const PRICED_ITEM = {
   expected: 'an item with a baseValue',

@@ -1,8 +1,9 @@
 // Checks that the validators share. Each returns a list of error messages, which is empty for a valid value.
-const { LANG_CODES } = require('./constants')
+const { LANG_CODES } = require('../../app/domain/language/languages')
+const { ITEM_LINK_PATTERN } = require('../../app/domain/text/markup')
 
 const ID_PATTERN = /^[a-z0-9]+(-[a-z0-9]+)*$/
-const ITEM_LINK_PATTERN = /\[\[(.*?)\]\]([a-z]*)/g
+const LINK_WITH_SUFFIX_PATTERN = new RegExp(`${ITEM_LINK_PATTERN.source}([a-z]*)`, 'g')
 
 function isText(value) {
   return typeof value === 'string' && value.trim() !== ''
@@ -52,11 +53,11 @@ function checkLocalizedText(fieldPath, textByLangCode) {
 function checkItemLinks(fieldPath, linkedText, itemsById) {
   if (!isText(linkedText)) return []
   const errors = []
-  for (const [, itemId, suffix] of linkedText.matchAll(ITEM_LINK_PATTERN)) {
+  for (const [, itemId, suffix] of linkedText.matchAll(LINK_WITH_SUFFIX_PATTERN)) {
     if (!itemsById.has(itemId)) errors.push(`${fieldPath} links to the unknown item "${itemId}"`)
     if (suffix) errors.push(`${fieldPath} appends "${suffix}" to the link to "${itemId}"`)
   }
-  if (/[[\]]/.test(linkedText.replace(ITEM_LINK_PATTERN, ''))) errors.push(`${fieldPath} has an unmatched bracket`)
+  if (/[[\]]/.test(linkedText.replace(ITEM_LINK_PATTERN, ''))) errors.push(`${fieldPath} has a malformed link`)
   return errors
 }
 
@@ -76,10 +77,6 @@ function checkRecords(recordType, records, checkRecord) {
   })
 }
 
-function indexById(records) {
-  return new Map(records.map(record => [record.id, record]))
-}
-
 module.exports = {
   checkField,
   checkItemId,
@@ -89,7 +86,6 @@ module.exports = {
   checkOneOf,
   checkRecords,
   findDuplicates,
-  indexById,
   isText,
   toArray,
 }

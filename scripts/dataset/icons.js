@@ -4,8 +4,6 @@ const ICON_SET_DIRECTORY = '@expo/vector-icons/build/vendor/react-native-vector-
 /** Maps each MaterialCommunityIcons name to its code point. */
 const GLYPH_MAP = require(`${ICON_SET_DIRECTORY}/glyphmaps/MaterialCommunityIcons.json`)
 const GLYPH_FONT_MODULE = `${ICON_SET_DIRECTORY}/Fonts/MaterialCommunityIcons.ttf`
+const SYMBOL_FONT_MODULE = '@expo-google-fonts/eb-garamond/700Bold/EBGaramond_700Bold.ttf'
 
-/** The `iconKey` values that draw the item's `symbol` instead of a glyph. */
-const SYMBOL_ICON_KEYS = ['symbol', 'symbol-activated']
-
-module.exports = { GLYPH_FONT_MODULE, GLYPH_MAP, SYMBOL_ICON_KEYS }
+module.exports = { GLYPH_FONT_MODULE, GLYPH_MAP, SYMBOL_FONT_MODULE }

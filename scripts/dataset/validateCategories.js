@@ -1,4 +1,5 @@
-const { checkItemIdList, checkLocalizedText, checkRecords, indexById } = require('./checks')
+const { indexById } = require('../../app/domain/collections')
+const { checkItemIdList, checkLocalizedText, checkRecords } = require('./checks')
 
 function validateCategories({ categories, items }) {
   const itemsById = indexById(items)

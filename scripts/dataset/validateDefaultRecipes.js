@@ -1,4 +1,5 @@
-const { checkField, indexById, toArray } = require('./checks')
+const { indexById } = require('../../app/domain/collections')
+const { checkField, toArray } = require('./checks')
 
 /** Returns the items that the default recipe of `item` consumes, taking the first option of each any-of. */
 function getDefaultInputItems(item, { itemsById, recipesById }) {

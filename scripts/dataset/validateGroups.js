@@ -1,5 +1,6 @@
-const { checkField, checkLocalizedText, checkRecords, indexById } = require('./checks')
-const { STATIONS } = require('./constants')
+const { STATIONS } = require('../../app/domain/catalog/stations')
+const { indexById } = require('../../app/domain/collections')
+const { checkField, checkLocalizedText, checkRecords } = require('./checks')
 
 function checkStations(group, recipes, itemsById) {
   const groupRecipes = recipes.filter(recipe => itemsById.get(recipe.output?.itemId)?.group === group.id)

@@ -1,3 +1,5 @@
+const { indexById } = require('../../app/domain/collections')
+const { CHAPTERS } = require('../../app/domain/guide/chapters')
 const { checkFigures } = require('./checkFigures')
 const {
   checkField,
@@ -6,10 +8,11 @@ const {
   checkLocalizedText,
   checkOneOf,
   checkRecords,
-  indexById,
   toArray,
 } = require('./checks')
-const { CHAPTER_IDS, RANKING_IDS } = require('./constants')
+const { RANKING_IDS } = require('./constants')
+
+const CHAPTER_IDS = CHAPTERS.map(chapter => chapter.id)
 
 function checkTextBlock(fieldPath, { text }, indexes) {
   return [

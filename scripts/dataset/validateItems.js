@@ -1,3 +1,5 @@
+const { indexById } = require('../../app/domain/collections')
+const { SYMBOL_ICON_KEYS } = require('../../app/domain/itemIcon')
 const {
   checkField,
   checkItemLinks,
@@ -5,10 +7,9 @@ const {
   checkOneOf,
   checkRecords,
   findDuplicates,
-  indexById,
   isText,
 } = require('./checks')
-const { GLYPH_MAP, SYMBOL_ICON_KEYS } = require('./icons')
+const { GLYPH_MAP } = require('./icons')
 
 const AVAILABILITIES = ['common', 'rare', 'none']
 const COLOR_PATTERN = /^#[0-9a-f]{6}$/

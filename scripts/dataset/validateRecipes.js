@@ -1,5 +1,7 @@
-const { checkField, checkItemId, checkItemIdList, checkOneOf, checkRecords, indexById, toArray } = require('./checks')
-const { RECIPE_COUNT, STATIONS } = require('./constants')
+const { STATIONS } = require('../../app/domain/catalog/stations')
+const { indexById } = require('../../app/domain/collections')
+const { checkField, checkItemId, checkItemIdList, checkOneOf, checkRecords, toArray } = require('./checks')
+const { RECIPE_COUNT } = require('./constants')
 
 const MAX_INPUT_COUNT = 3
 

@@ -5,18 +5,21 @@ import path from 'node:path'
 
 import { launchChromium } from '../preview/chromium.mjs'
 import { buildDirectory } from '../preview/paths.mjs'
-import { GLYPH_FONT_MODULE, GLYPH_MAP, SYMBOL_ICON_KEYS } from './icons.js'
+import { GLYPH_FONT_MODULE, GLYPH_MAP, SYMBOL_FONT_MODULE } from './icons.js'
 import { readDataset } from './readDataset.js'
 
+const require = createRequire(import.meta.url)
+// `import` would warn that package.json declares no module type.
+const { getItemIcon } = require('../../app/domain/itemIcon')
+
 const OUTPUT_DIRECTORY = path.join(buildDirectory, 'contact-sheets')
-const SYMBOL_FONT_MODULE = '@expo-google-fonts/eb-garamond/700Bold/EBGaramond_700Bold.ttf'
 const COLUMN_COUNT = 8
 const ROW_COUNT = 16
 const ITEMS_PER_SHEET = COLUMN_COUNT * ROW_COUNT
 const VIEWPORT = { width: 1440, height: 800 }
 
 function renderFontFace(fontFamily, fontModule) {
-  const fontData = readFileSync(createRequire(import.meta.url).resolve(fontModule), 'base64')
+  const fontData = readFileSync(require.resolve(fontModule), 'base64')
   return `@font-face { font-family: ${fontFamily}; src: url(data:font/ttf;base64,${fontData}) }`
 }
 
@@ -35,9 +38,10 @@ function renderGlyph(glyphName, className) {
   return `<span class="${className}">${String.fromCodePoint(GLYPH_MAP[glyphName])}</span>`
 }
 
-function renderIcon({ iconKey, symbol }) {
-  if (!SYMBOL_ICON_KEYS.includes(iconKey)) return renderGlyph(iconKey, 'glyph')
-  const cornerMark = iconKey === 'symbol-activated' ? renderGlyph('star-four-points', 'corner-mark') : ''
+function renderIcon(item) {
+  const { symbol, glyphName, cornerGlyphName } = getItemIcon(item)
+  if (glyphName) return renderGlyph(glyphName, 'glyph')
+  const cornerMark = cornerGlyphName ? renderGlyph(cornerGlyphName, 'corner-mark') : ''
   return `<span class="symbol" style="--length: ${symbol.length}">${symbol}</span>${cornerMark}`
 }
 

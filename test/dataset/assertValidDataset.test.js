@@ -6,6 +6,8 @@ import path from 'node:path'
 import { assertValidDataset } from '../../scripts/dataset/assertValidDataset'
 import { editRecord } from './editDataset'
 
+const CHECK_SCRIPT_PATH = require.resolve('../../scripts/dataset/check.js')
+
 const invalidDataset = editRecord('items', 'salt', { color: 'green', baseValue: -1 })
 let invalidDatasetDirectory
 
@@ -33,12 +35,21 @@ test('names a file that is not valid JSON', () => {
   expect(() => assertValidDataset(invalidDatasetDirectory)).toThrow(/cannot read .*groups\.json/)
 })
 
-test('check.js exits with status 1 on an invalid dataset', () => {
-  const scriptPath = require.resolve('../../scripts/dataset/check.js')
-  expect(spawnSync(process.execPath, [scriptPath, invalidDatasetDirectory], { encoding: 'utf8' })).toMatchObject({
-    status: 1,
-    stderr: expect.stringContaining('item "salt": color is "green"'),
+// Jest transforms the validators with Babel, but Expo's config files load them and their modules in app/ without it.
+test('Node loads the validators without an error or a warning', () => {
+  expect(spawnSync(process.execPath, [CHECK_SCRIPT_PATH], { encoding: 'utf8' })).toMatchObject({
+    status: 0,
+    stderr: '',
   })
+})
+
+test('check.js exits with status 1 on an invalid dataset', () => {
+  expect(spawnSync(process.execPath, [CHECK_SCRIPT_PATH, invalidDatasetDirectory], { encoding: 'utf8' })).toMatchObject(
+    {
+      status: 1,
+      stderr: expect.stringContaining('item "salt": color is "green"'),
+    },
+  )
 })
 
 test('the Metro config fails to load with an invalid dataset', () => {

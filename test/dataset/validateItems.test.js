@@ -20,15 +20,16 @@ test.each([
   ['no description', { description: undefined }, 'description.en is undefined, expected a non-empty string'],
   [
     'a link to an unknown item',
-    { description: { en: 'See [[Gold]].' } },
-    'description.en links to the unknown item "Gold"',
+    { description: { en: 'See [[zzqx]].' } },
+    'description.en links to the unknown item "zzqx"',
   ],
   [
     'a plural suffix on a link',
     { description: { en: 'See [[warp-cell]]s.' } },
     'description.en appends "s" to the link to "warp-cell"',
   ],
-  ['an unclosed link', { description: { en: 'See [[gold].' } }, 'description.en has an unmatched bracket'],
+  ['an unclosed link', { description: { en: 'See [[gold].' } }, 'description.en has a malformed link'],
+  ['a link that is not an id', { description: { en: 'See [[Gold]].' } }, 'description.en has a malformed link'],
   ['a negative value', { baseValue: -1 }, 'baseValue is -1, expected null or a number of at least 0'],
   ['an unknown availability', { availability: 'often' }, 'availability is "often", expected one of common, rare, none'],
   [

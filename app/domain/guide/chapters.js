@@ -1,5 +1,3 @@
-import { sortByKeys } from '../collections'
-
 /** The chapters in reading order. `coverItemIds` is a production chain from the chapter, in order. */
 export const CHAPTERS = [
   {
@@ -34,5 +32,5 @@ export function getNextChapter(chapterId) {
 /** Returns the chapter's sections of `guide` in reading order. */
 export function listSections(guide, chapterId) {
   const sections = guide.filter(section => section.chapter === chapterId)
-  return sortByKeys(sections, section => [section.order])
+  return sections.sort((sectionA, sectionB) => sectionA.order - sectionB.order)
 }

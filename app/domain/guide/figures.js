@@ -4,9 +4,7 @@ import { buildPlan } from '../plan/buildPlan'
 import { getBatchesPerHour } from '../profit/rankings'
 import { formatNumber, formatUnits } from '../text/format'
 import { formatStack, formatStackList } from '../text/itemLinks'
-
-// In guide text, `{{name:id}}` stands for a figure of the item or recipe `id`.
-const FIGURE_PATTERN = /\{\{(\w+):([a-z0-9-]+)\}\}/g
+import { FIGURE_PATTERN } from '../text/markup'
 
 function formatInputs(recipe, batchCount) {
   const stacks = recipe.inputs.map(input => ({

@@ -1,16 +1,15 @@
-const CORNER_MARK_ICON_KEY = 'star-four-points'
+import { getItemIcon } from '../itemIcon'
 
 /** `text` is an element symbol, or a character of the icon font if `isGlyph` is true. */
-function encodeTile({ color, foregroundColor, iconKey, symbol }, codePointsByIconKey) {
-  const getGlyph = key => String.fromCodePoint(codePointsByIconKey[key])
-  const isActivated = iconKey === 'symbol-activated'
-  const isGlyph = iconKey !== 'symbol' && !isActivated
+function encodeTile(tile, codePointsByIconKey) {
+  const getGlyph = name => String.fromCodePoint(codePointsByIconKey[name])
+  const { symbol, glyphName, cornerGlyphName } = getItemIcon(tile)
   return {
-    color,
-    foregroundColor,
-    text: isGlyph ? getGlyph(iconKey) : symbol,
-    isGlyph,
-    cornerGlyph: isActivated ? getGlyph(CORNER_MARK_ICON_KEY) : null,
+    color: tile.color,
+    foregroundColor: tile.foregroundColor,
+    text: symbol ?? getGlyph(glyphName),
+    isGlyph: symbol === null,
+    cornerGlyph: cornerGlyphName && getGlyph(cornerGlyphName),
   }
 }
 

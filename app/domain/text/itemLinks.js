@@ -1,8 +1,6 @@
 import { getItemName } from '../catalog/itemNames'
 import { formatList, formatNumber } from './format'
-
-// Linked text is a string in which `[[item-id]]` stands for the item's name in the current name language.
-const ITEM_LINK_PATTERN = /\[\[([a-z0-9-]+)\]\]/
+import { ITEM_LINK_PATTERN } from './markup'
 
 export function formatItemLink(itemId) {
   return `[[${itemId}]]`
