@@ -1,26 +1,18 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
 import * as fc from 'fast-check'
 
+import { junkText } from '../fixtures/junkText'
 import { advanceTime, enterText, openMorePage, openTab, renderApp } from '../support/renderApp'
 
-const FRAGMENTS = [
-  'salt',
-  '__proto__',
-  'constructor',
-  '[[salt]]',
-  '(.*+?[\\',
-  '%E0%A4%A',
-  '🚀',
-  '\ud83d',
-  '9e99',
-  '-1',
-  '塩',
-  ' ',
+const TEXTS = [
+  ...['__proto__', 'constructor', '[[salt]]', '(.*+?[\\', '%E0%A4%A', '🚀', '\ud83d', '9e99', '-1', '塩', ' '],
+  // The first fits in a link, and the second does not.
+  'salt 1 '.repeat(700),
+  'salt 1 '.repeat(15_000),
+  ...fc.sample(junkText, 15),
 ]
-const arbitraryText = fc.string({
-  unit: fc.oneof(fc.constantFrom(...FRAGMENTS), fc.string({ unit: 'binary', maxLength: 3 })),
-})
-const TEXTS = [...FRAGMENTS, ...fc.sample(arbitraryText, 15), 'salt 1 '.repeat(15_000)]
+// A `%` or `#` reaches the screen only if it is encoded. `encodeURIComponent` rejects a lone surrogate.
+const URL_SUFFIXES = [...TEXTS, ...TEXTS.filter(text => text.isWellFormed()).map(encodeURIComponent)]
 
 // A crash would replace the field with the error state, and log an error that fails the test.
 test.each([
@@ -39,13 +31,13 @@ test.each([
   }
 })
 
-test.each(['', 'recipe/', 'item/', 'search?q=', 'ask?q='])(
+test.each(['', 'recipe/', 'item/', 'search?q=', 'ask?q=', 'pinned?'])(
   'starladle://%s opens with arbitrary text without a crash',
   async prefix => {
     const { systemIntegration } = (await renderApp()).services
 
-    for (const text of TEXTS) {
-      await act(async () => systemIntegration.deliverRoute(`starladle://${prefix}${text}`))
+    for (const suffix of URL_SUFFIXES) {
+      await act(async () => systemIntegration.deliverRoute(`starladle://${prefix}${suffix}`))
       await advanceTime()
       expect(screen.getAllByRole('tab')).toHaveLength(5)
     }
