@@ -17,7 +17,7 @@ const transformIgnorePatterns = [
 ]
 
 // These directories import no React Native, so they run once and not once per platform.
-const NODE_TEST_DIRECTORIES = ['domain', 'dataset', 'scripts', 'native']
+const NODE_TEST_DIRECTORIES = ['domain', 'dataset', 'native']
 
 const nodeProject = {
   displayName: 'node',
@@ -39,8 +39,6 @@ function createPlatformProject(platform) {
     moduleNameMapper: {
       '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
       '^react-native-gesture-handler/jest-utils$': 'react-native-gesture-handler/src/jestUtils',
-      '^react-native-gesture-handler/ReanimatedSwipeable$':
-        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
     },
   }
 }
