@@ -6,8 +6,8 @@ import { createCitation } from './citations'
 import { formatInstruction, formatItemList, joinSentences, lowerFirstLetter } from './phrases'
 
 /** The scarcest item that has a quantity limits the batches. */
-function countBatches(recipe, { itemIds, quantity, ingredientQuantity }, optionIds) {
-  const batchCounts = [quantity, ingredientQuantity].flatMap((heldQuantity, index) =>
+function countBatches(recipe, { itemIds, quantity, secondItemQuantity }, optionIds) {
+  const batchCounts = [quantity, secondItemQuantity].flatMap((heldQuantity, index) =>
     heldQuantity && optionIds.includes(itemIds[index])
       ? countBatchesForInput(recipe, itemIds[index], heldQuantity)
       : [],

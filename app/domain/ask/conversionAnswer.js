@@ -15,18 +15,18 @@ function listDirectRecipes(catalog, itemId, ingredientIds) {
   return sortByKeys(recipes, recipe => [-countIngredients(recipe), recipe.inputs.length > countIngredients(recipe)])
 }
 
-function createDirectAnswer(catalog, recipes, { itemIds, quantity, ingredientQuantity }) {
+function createDirectAnswer(catalog, recipes, { itemIds, quantity, secondItemQuantity }) {
   const [itemId, ...ingredientIds] = itemIds
   const countBatches = recipe =>
     quantity
       ? countBatchesForOutput(recipe, quantity)
-      : countBatchesForInput(recipe, ingredientIds[0], ingredientQuantity)
+      : countBatchesForInput(recipe, ingredientIds[0], secondItemQuantity)
   const [recipe] = recipes
   const batchCount = countBatches(recipe)
   return {
     text: joinSentences(
       formatInstruction(catalog, recipe, batchCount, ingredientIds),
-      formatShortfall(recipe, batchCount, ingredientIds[0], ingredientQuantity) ??
+      formatShortfall(recipe, batchCount, ingredientIds[0], secondItemQuantity) ??
         formatBatchSummary(recipe, batchCount, quantity),
     ),
     citations: recipes.map(cited => createCitation(cited, countBatches(cited))),
@@ -34,15 +34,15 @@ function createDirectAnswer(catalog, recipes, { itemIds, quantity, ingredientQua
   }
 }
 
-function createChainAnswer(chain, { itemIds: [itemId, sourceId], quantity, ingredientQuantity }) {
-  const batchCounts = scaleChain(chain, quantity, ingredientQuantity)
+function createChainAnswer(chain, { itemIds: [itemId, sourceId], quantity, secondItemQuantity }) {
+  const batchCounts = scaleChain(chain, quantity, secondItemQuantity)
   const source = formatStack(sourceId, chain[0].inputs[0].qty * batchCounts[0])
   const output = formatStack(itemId, chain.at(-1).output.qty * batchCounts.at(-1))
   const intermediates = chain.slice(0, -1).map(recipe => formatItemLink(recipe.output.itemId))
   return {
     text: joinSentences(
       `Refine ${source} into ${[...intermediates, output].join(', then into ')}.`,
-      formatShortfall(chain[0], batchCounts[0], sourceId, ingredientQuantity) ?? 'Any refiner can do each step.',
+      formatShortfall(chain[0], batchCounts[0], sourceId, secondItemQuantity) ?? 'Any refiner can do each step.',
     ),
     citations: chain.map((recipe, index) => createCitation(recipe, batchCounts[index])),
   }

@@ -14,12 +14,12 @@ function listDemand(catalog, planTarget, itemIds) {
   return demand.filter(({ itemId }) => itemId !== planTarget.itemId && itemIds.includes(itemId))
 }
 
-/** Returns an output quantity that `ingredientQuantity` is enough for, or null. */
+/** Returns an output quantity that `secondItemQuantity` is enough for, or null. */
 function findReachableQuantity(catalog, parsedQuestion) {
-  const { itemIds, ingredientQuantity } = parsedQuestion
+  const { itemIds, secondItemQuantity } = parsedQuestion
   const { planTarget } = createMakeAnswer(catalog, parsedQuestion)
   const [stack] = listDemand(catalog, planTarget, [itemIds[1]])
-  return stack && ingredientQuantity >= stack.qty ? Math.floor(ingredientQuantity / stack.qty) * planTarget.qty : null
+  return stack && secondItemQuantity >= stack.qty ? Math.floor(secondItemQuantity / stack.qty) * planTarget.qty : null
 }
 
 /** Returns the fields that explain how `ingredientIds` contribute to `makeAnswer`. */

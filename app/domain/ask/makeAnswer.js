@@ -98,8 +98,8 @@ function formatProductList(itemIds, answers) {
 }
 
 /** Answers "how do I make X and Y" with the first recipe of each. */
-export function createProductListAnswer(catalog, { itemIds, quantity, ingredientQuantity }) {
-  const quantities = [quantity, ingredientQuantity]
+export function createProductListAnswer(catalog, { itemIds, quantity, secondItemQuantity }) {
+  const quantities = [quantity, secondItemQuantity]
   const answers = itemIds.map((itemId, index) =>
     createMakeAnswer(catalog, { itemIds: [itemId], quantity: quantities[index] }),
   )

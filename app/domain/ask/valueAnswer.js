@@ -11,9 +11,9 @@ function formatValue(catalog, { id: itemId, baseValue }, qty) {
 }
 
 /** Answers "how much is X worth", for each item in the question. */
-export function createValueAnswer(catalog, { itemIds, quantity, ingredientQuantity }) {
+export function createValueAnswer(catalog, { itemIds, quantity, secondItemQuantity }) {
   const items = itemIds.map(itemId => catalog.itemsById.get(itemId))
-  const quantities = [quantity, ingredientQuantity]
+  const quantities = [quantity, secondItemQuantity]
   return {
     text: joinSentences(
       joinAsClauses(items.map((item, index) => formatValue(catalog, item, quantities[index] ?? 1))),

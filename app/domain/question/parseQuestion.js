@@ -34,7 +34,7 @@ function findRefinerSize(terms) {
  * - `excludedItemIds`: the ingredients to avoid, as in "glass without frost crystals".
  * - `hasSeveralProducts`: true if `make` applies to each of `itemIds`.
  * - `asksToMultiply`: true for "dupe chlorine".
- * - `quantity`, `ingredientQuantity`: the number given for `itemIds[0]` and for `itemIds[1]`, or null.
+ * - `quantity`, `secondItemQuantity`: the number given for `itemIds[0]` and for `itemIds[1]`, or null.
  * - `station`, `refinerSize`: null unless the question names them.
  */
 export function parseQuestion(searchIndex, question) {
@@ -49,7 +49,7 @@ export function parseQuestion(searchIndex, question) {
     hasSeveralProducts,
     asksToMultiply: includesRole(terms, 'multiply'),
     quantity: quantitiesByItem.get(items[0]) ?? null,
-    ingredientQuantity: quantitiesByItem.get(items[1]) ?? null,
+    secondItemQuantity: quantitiesByItem.get(items[1]) ?? null,
     station: findStation(terms),
     refinerSize: findRefinerSize(terms),
   }

@@ -8,7 +8,7 @@ const SENTENCE_END_PATTERN = /\.(?: |$)/g
 const MODIFIERS = [
   {},
   { quantity: 7 },
-  { ingredientQuantity: 7 },
+  { secondItemQuantity: 7 },
   { station: 'refiner' },
   { station: 'refiner', refinerSize: 1, quantity: 1 },
   { station: 'cooking' },

@@ -60,7 +60,7 @@ describe('combine', () => {
   })
 
   test('limits the batches by the scarcer item', () => {
-    expect(getText('combine', ['salt', 'oxygen'], { quantity: 100, ingredientQuantity: 40 })).toMatch(
+    expect(getText('combine', ['salt', 'oxygen'], { quantity: 100, secondItemQuantity: 40 })).toMatch(
       /^Refine 40 Salt and 40 Oxygen into 100 Chlorine/,
     )
   })
@@ -122,7 +122,7 @@ test('any parsed question gives well-formed text and whole batch counts', () => 
     intent: fc.constantFrom('make', 'use', 'combine', 'value', 'profit'),
     itemIds: fc.uniqueArray(itemId, { minLength: 1, maxLength: 4 }),
     quantity,
-    ingredientQuantity: quantity,
+    secondItemQuantity: quantity,
     station: fc.constantFrom(null, null, ...STATIONS),
     refinerSize: fc.constantFrom(null, null, null, 1, 2, 3),
   })

@@ -71,7 +71,7 @@ describe('make', () => {
   })
 
   test('gives one instruction for each of several products', () => {
-    const fields = { hasSeveralProducts: true, quantity: 2, ingredientQuantity: 3 }
+    const fields = { hasSeveralProducts: true, quantity: 2, secondItemQuantity: 3 }
     expect(getText('make', ['glass', 'metal-plating'], fields)).toBe(
       'Craft 2 Glass from 80 Frost Crystal. Craft 3 Metal Plating from 150 Ferrite Dust.',
     )
@@ -105,13 +105,13 @@ describe('make from a named ingredient', () => {
   })
 
   test('rounds an ingredient quantity down to whole batches', () => {
-    expect(getText('make', ['chromatic-metal', 'copper'], { ingredientQuantity: 501 })).toMatch(
+    expect(getText('make', ['chromatic-metal', 'copper'], { secondItemQuantity: 501 })).toMatch(
       /^Refine 500 Copper into 250 /,
     )
   })
 
   test('reports an ingredient quantity below one batch', () => {
-    expect(getText('make', ['nanite-cluster', 'platinum'], { ingredientQuantity: 10 })).toContain(
+    expect(getText('make', ['nanite-cluster', 'platinum'], { secondItemQuantity: 10 })).toContain(
       'You are 25 Platinum short.',
     )
   })
@@ -122,7 +122,7 @@ describe('make from a named ingredient', () => {
   })
 
   test('scales a refining chain to the ingredient quantity', () => {
-    expect(getText('make', ['magnetised-ferrite', 'ferrite-dust'], { ingredientQuantity: 201 })).toMatch(
+    expect(getText('make', ['magnetised-ferrite', 'ferrite-dust'], { secondItemQuantity: 201 })).toMatch(
       /^Refine 200 Ferrite Dust into Pure Ferrite, then into 100 Magnetised Ferrite\./,
     )
   })
@@ -132,7 +132,7 @@ describe('make from a named ingredient', () => {
   })
 
   test('scales to the quantity of an ingredient of an earlier step', () => {
-    expect(getText('make', ['warp-cell', 'copper'], { ingredientQuantity: 520 })).toMatch(
+    expect(getText('make', ['warp-cell', 'copper'], { secondItemQuantity: 520 })).toMatch(
       /^Craft 10 Warp Cell.* 500 Copper in all/,
     )
   })

@@ -76,11 +76,11 @@ describe('quantity', () => {
     expect(parse(question, nameLang).quantity).toBe(expectedQuantity)
   })
 
-  test('reports the number of the second item as ingredientQuantity', () => {
+  test('reports the number of the second item as secondItemQuantity', () => {
     expect(parse('turn 500 copper into chromatic')).toMatchObject({
       itemIds: ['chromatic-metal', 'copper'],
       quantity: null,
-      ingredientQuantity: 500,
+      secondItemQuantity: 500,
     })
   })
 })
