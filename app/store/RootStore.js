@@ -10,6 +10,7 @@ import { RecordStorage } from './RecordStorage'
 import { SearchStore } from './SearchStore'
 import { SettingsStore } from './SettingsStore'
 import { startSystemUpdates } from './systemUpdates'
+import { startTableBuilding } from './tableBuilding'
 import { TipsStore } from './TipsStore'
 import { ToastStore } from './ToastStore'
 
@@ -55,6 +56,7 @@ export class RootStore {
       this.listOrder.startUpdates(),
       this.tips.subscribeToPurchases(),
       startSystemUpdates(this),
+      startTableBuilding(this.search),
     ]
     return () => disposers.forEach(dispose => dispose())
   }

@@ -10,8 +10,8 @@ export const RANKINGS = {
     scoreLabel: 'an hour',
     isHourly: true,
   },
-  multipliers: { listEntries: rankMultipliers, scoreLabel: 'gained per batch' },
-  rareFinds: { listEntries: rankRareFinds, scoreLabel: 'gained on each find' },
+  multipliers: { listEntries: catalog => rankMultipliers(catalog), scoreLabel: 'gained per batch' },
+  rareFinds: { listEntries: catalog => rankRareFinds(catalog), scoreLabel: 'gained on each find' },
   commonNaniteRoutes: {
     listEntries: catalog => rankNaniteRoutes(catalog, { needsRareItem: false }),
     scoreLabel: 'given up per nanite',

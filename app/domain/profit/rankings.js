@@ -1,15 +1,23 @@
 import { getDefaultRecipe, getProducingRecipes } from '../catalog/catalog'
-import { getDefaultOptionId, getOptionIds, requiresOwnOutput, selectOptionId } from '../catalog/ingredients'
+import { getDefaultOptionId, requiresOwnOutput, selectOptionId } from '../catalog/ingredients'
+import { listRecipesOfItems } from '../catalog/recipeTables'
 import { getInputValue, getMargin, NANITE_ITEM_ID } from '../catalog/values'
 import { selectHighest, sortByKeys } from '../collections'
+import { memoize } from '../memoize'
 
-// A ranking is a list of entries, best first. An entry is `{ recipe, optionIds, margin, marginPerHour, score }`:
+// A ranking is a list of entries, best first, that callers must not modify. An entry is `{ recipe, optionIds, margin, marginPerHour, score }`:
 // - `optionIds[index]` is the item that prices `recipe.inputs[index]`.
 // - `margin` is the value in units that one batch adds. `marginPerHour` is null outside the refiner.
 // - `score` is the figure that orders the ranking.
 
 const MAX_ENTRY_COUNT = 20
 const SECONDS_PER_HOUR = 3600
+
+/** Computes `rank(catalog, options)` once for equal `options`, since a Guide chapter rebuilds its rows on every tap. */
+function cacheRanking(rank) {
+  const getCachedRank = memoize(catalog => memoize(optionsJson => rank(catalog, JSON.parse(optionsJson)), new Map()))
+  return (catalog, options = {}) => getCachedRank(catalog)(JSON.stringify(options))
+}
 
 export function getBatchesPerHour(recipe) {
   return SECONDS_PER_HOUR / recipe.timeSec
@@ -27,20 +35,22 @@ function getAvailability(catalog, itemId) {
   return catalog.itemsById.get(itemId).availability
 }
 
+const getCommonOriginPredicate = memoize(catalog =>
+  memoize(itemId => {
+    if (getAvailability(catalog, itemId) === 'common') return true
+    const inputs = getDefaultRecipe(catalog, itemId)?.inputs
+    return inputs?.every(ingredient => isMadeFromCommonItems(catalog, getDefaultOptionId(ingredient))) ?? false
+  }, new Map()),
+)
+
 /** True if `itemId` is common, or its default recipes lead down to common items only. */
 function isMadeFromCommonItems(catalog, itemId) {
-  if (getAvailability(catalog, itemId) === 'common') return true
-  const inputs = getDefaultRecipe(catalog, itemId)?.inputs
-  return inputs?.every(ingredient => isMadeFromCommonItems(catalog, getDefaultOptionId(ingredient))) ?? false
+  return getCommonOriginPredicate(catalog)(itemId)
 }
 
 /** An hourly rate needs inputs in bulk, so the refiner takes common items only. Other stations also take made items. */
 function isInputObtainable(catalog, itemId, station) {
   return station === 'refiner' ? getAvailability(catalog, itemId) === 'common' : isMadeFromCommonItems(catalog, itemId)
-}
-
-function involvesItem(recipe, itemId) {
-  return recipe.output.itemId === itemId || recipe.inputs.some(ingredient => getOptionIds(ingredient).includes(itemId))
 }
 
 /** Returns up to `MAX_ENTRY_COUNT` entries by descending positive `score`, only the best for each `getKey(entry)`. */
@@ -66,29 +76,28 @@ function priceObtainableRecipes(catalog, recipes, heldItemIds = []) {
  * `marginPerHour`, others by `margin`. `refinerSize` keeps the recipes that a refiner of that size can run. `itemId`
  * keeps those with that item as an input or the output; it counts as obtainable and prices any-of inputs that accept it.
  */
-export function rankByProfit(catalog, { station, refinerSize, itemId }) {
-  const recipes = catalog.recipes.filter(
+export const rankByProfit = cacheRanking((catalog, { station, refinerSize, itemId }) => {
+  const candidates = itemId ? listRecipesOfItems(catalog, [catalog.itemsById.get(itemId)]) : catalog.recipes
+  const recipes = candidates.filter(
     recipe =>
-      recipe.station === station &&
-      (!refinerSize || station !== 'refiner' || recipe.refinerSize <= refinerSize) &&
-      (!itemId || involvesItem(recipe, itemId)),
+      recipe.station === station && (!refinerSize || station !== 'refiner' || recipe.refinerSize <= refinerSize),
   )
   const entries = priceObtainableRecipes(catalog, recipes, itemId ? [itemId] : [])
   return selectBestEntries(entries.map(entry => ({ ...entry, score: entry.marginPerHour ?? entry.margin })))
-}
+})
 
 /** Ranks the profitable refiner recipes that multiply one of their own common inputs, by `margin`. */
-export function rankMultipliers(catalog) {
+export const rankMultipliers = cacheRanking(catalog => {
   const recipes = catalog.recipes.filter(recipe => recipe.station === 'refiner' && requiresOwnOutput(recipe))
   return selectBestEntries(priceObtainableRecipes(catalog, recipes).map(entry => ({ ...entry, score: entry.margin })))
-}
+})
 
 function isRare(catalog, itemId) {
   return getAvailability(catalog, itemId) === 'rare'
 }
 
 /** Ranks the rare items that gain value in a refiner, by margin per rare item. Each entry has its `rareItemId`. */
-export function rankRareFinds(catalog) {
+export const rankRareFinds = cacheRanking(catalog => {
   const entries = catalog.recipes
     .filter(recipe => recipe.station === 'refiner')
     .flatMap(recipe => {
@@ -98,7 +107,7 @@ export function rankRareFinds(catalog) {
       return [{ ...entry, rareItemId: entry.optionIds[index], score: entry.margin / recipe.inputs[index].qty }]
     })
   return selectBestEntries(entries, entry => entry.rareItemId)
-}
+})
 
 /** Ranks the recipes for nanites with a rare input, or with none, by units given up per nanite, cheapest first. */
 export function rankNaniteRoutes(catalog, { needsRareItem }) {
@@ -109,10 +118,10 @@ export function rankNaniteRoutes(catalog, { needsRareItem }) {
 }
 
 /** Ranks the default recipes of the dishes that need a rare item at some depth, or that need none, by dish value. */
-export function rankDishesByValue(catalog, { needsRareItem }) {
+export const rankDishesByValue = cacheRanking((catalog, { needsRareItem }) => {
   const entries = catalog.items
     .filter(item => catalog.recipesById.get(item.defaultRecipeId)?.station === 'cooking')
     .filter(item => isMadeFromCommonItems(catalog, item.id) !== needsRareItem)
     .map(item => ({ ...priceRecipe(catalog, getDefaultRecipe(catalog, item.id)), score: item.baseValue }))
   return selectBestEntries(entries)
-}
+})

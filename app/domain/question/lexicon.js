@@ -1,4 +1,4 @@
-import { memoize } from '../search/memoize'
+import { memoize } from '../memoize'
 import { foldCharacters, listSpellings, removeSpaces } from '../search/normalization'
 import { getBaseLanguage, stemWords } from '../search/stemming'
 import { VOCABULARIES } from './vocabulary'

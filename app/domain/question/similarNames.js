@@ -1,10 +1,10 @@
+import { memoize } from '../memoize'
 import {
   countMissingCharacters,
   getCharacterMask,
   getEditDistance,
   getPrefixEditDistance,
 } from '../search/editDistance'
-import { memoize } from '../search/memoize'
 import { createStartIndex } from '../search/startIndex'
 import { compactSyllables } from './tokenize'
 
@@ -13,7 +13,7 @@ const MIN_NAME_LENGTH = 5
 // Two edits would leave too little of a shorter text to recognise.
 const MIN_LENGTH_FOR_TWO_EDITS = 5
 
-const getStartIndex = memoize(field => {
+export const getNameStartIndex = memoize(field => {
   const entries = compactSyllables(field.keys.text)
     .split('\n')
     .map((key, index) => ({ item: field.items[index], name: field.names[index], key, mask: getCharacterMask(key) }))
@@ -28,7 +28,7 @@ const getStartIndex = memoize(field => {
 export function findNamesAtStart(field, compactText) {
   const prefixMasks = []
   const candidates = new Set()
-  for (const entries of getStartIndex(field)(compactText)) {
+  for (const entries of getNameStartIndex(field)(compactText)) {
     entries.forEach(entry => {
       const prefixLength = entry.key.length + MAX_EDITS
       prefixMasks[prefixLength] ??= getCharacterMask(compactText.slice(0, prefixLength))

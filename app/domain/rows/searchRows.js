@@ -1,8 +1,10 @@
 import { getConsumingRecipes, getProducingRecipes } from '../catalog/catalog'
 import { sortPinnedFirst } from '../catalog/recipeOrder'
+import { listRecipesOfItems } from '../catalog/recipeTables'
 import { groupByStation } from '../catalog/stations'
-import { sortByKeys } from '../collections'
-import { groupItemsByInitial, listItemsAlphabetically } from '../search/alphabeticalOrder'
+import { groupByKeys, sortByKeys } from '../collections'
+import { memoize } from '../memoize'
+import { groupItemsByInitial } from '../search/alphabeticalOrder'
 import { matchItems } from '../search/searchItems'
 import { createHeadingRow, createItemRow, createShowAllRow, createStationRows } from './rows'
 
@@ -31,7 +33,7 @@ function buildStationSections(catalog, recipes, { station, groupId, pinnedRecipe
 function buildAllItemRows(searchIndex, criteria) {
   const { catalog } = searchIndex
   const pinnedRecipes = criteria.pinnedRecipeIds.map(recipeId => catalog.recipesById.get(recipeId))
-  const items = listItemsAlphabetically(searchIndex).filter(item => isItemInGroup(item, criteria.groupId))
+  const items = searchIndex.sortedItems.filter(item => isItemInGroup(item, criteria.groupId))
   return [
     ...buildStationSections(catalog, pinnedRecipes, criteria),
     ...groupItemsByInitial(searchIndex, items).flatMap(group => [
@@ -41,10 +43,15 @@ function buildAllItemRows(searchIndex, criteria) {
   ]
 }
 
+/** Returns a Map from each station to its recipes, by output name. */
+export const getSortedRecipesByStation = memoize(({ catalog, sortedItems }) => {
+  const recipes = sortedItems.flatMap(item => getProducingRecipes(catalog, item.id))
+  return groupByKeys(recipes, recipe => [recipe.station])
+})
+
 function buildAllRecipeRows(searchIndex, criteria) {
-  const { catalog } = searchIndex
-  const recipes = listItemsAlphabetically(searchIndex).flatMap(item => getProducingRecipes(catalog, item.id))
-  return buildStationSections(catalog, recipes, criteria)
+  const recipes = getSortedRecipesByStation(searchIndex).get(criteria.station) ?? []
+  return buildStationSections(searchIndex.catalog, recipes, criteria)
 }
 
 function hasRecipeAtStation(catalog, item, station) {
@@ -52,15 +59,6 @@ function hasRecipeAtStation(catalog, item, station) {
   return (
     getProducingRecipes(catalog, item.id).some(isAtStation) || getConsumingRecipes(catalog, item.id).some(isAtStation)
   )
-}
-
-/** Returns the recipes that make one of `itemIds`, then the other recipes that use one. */
-function listRecipesOfItems(catalog, itemIds) {
-  const recipes = new Set()
-  const addRecipe = recipe => recipes.add(recipe)
-  itemIds.forEach(itemId => getProducingRecipes(catalog, itemId).forEach(addRecipe))
-  itemIds.forEach(itemId => getConsumingRecipes(catalog, itemId).forEach(addRecipe))
-  return [...recipes]
 }
 
 function buildMatchRows(searchIndex, criteria) {
@@ -76,7 +74,7 @@ function buildMatchRows(searchIndex, criteria) {
     ...(isApproximate ? [createHeadingRow('Closest matches')] : []),
     ...visibleItems.map(createItemRow),
     ...(visibleItems.length < items.length ? [createShowAllRow('items', items.length)] : []),
-    ...buildStationSections(catalog, listRecipesOfItems(catalog, itemIds), criteria, itemIds),
+    ...buildStationSections(catalog, listRecipesOfItems(catalog, items), criteria, itemIds),
   ]
 }
 

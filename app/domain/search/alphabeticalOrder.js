@@ -17,11 +17,6 @@ export function sortItemsByName(items, nameLang) {
   return sortKeys(indexedKeys).map(key => items[key.slice(key.lastIndexOf('\t') + 1) - INDEX_OFFSET])
 }
 
-/** Returns every item, A to Z. The array belongs to `searchIndex` and must not be modified. */
-export function listItemsAlphabetically(searchIndex) {
-  return searchIndex.sortedItems
-}
-
 /** Splits alphabetically `sortedItems` into `[{ initial, items }]`. `initial` is null for a group with no heading. */
 export function groupItemsByInitial({ nameLang }, sortedItems) {
   const initials = createCollation(nameLang).listInitials(joinUnquotedNames(sortedItems, nameLang).split('\n'))

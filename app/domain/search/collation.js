@@ -1,5 +1,5 @@
+import { memoize } from '../memoize'
 import { getHangulHeading } from './hangul'
-import { memoize } from './memoize'
 import { foldCharacters } from './normalization'
 
 const QUOTE_PATTERN = /['"`‘’“”„「」»]|«\s?/g

@@ -1,6 +1,6 @@
+import { memoize } from '../memoize'
 import { extractInitialConsonants, isConsonantAbbreviation } from './hangul'
 import { createLineTable, forEachMatchingLine } from './lineTable'
-import { memoize } from './memoize'
 import { removeSpaces } from './normalization'
 import { stemWords } from './stemming'
 

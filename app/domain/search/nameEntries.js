@@ -1,6 +1,6 @@
 import { groupByKeys } from '../collections'
+import { memoize } from '../memoize'
 import { getCharacterMask } from './editDistance'
-import { memoize } from './memoize'
 import { splitWords } from './normalization'
 
 // Only approximate matching reads these tables, so each is built on first use.

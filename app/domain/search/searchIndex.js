@@ -35,7 +35,7 @@ function listEnglishNames(item) {
   return item.usName ? [item.names.en, item.usName] : [item.names.en]
 }
 
-/** Indexes the item names of `catalog` in `nameLang` and in English, and the element symbols. */
+/** Indexes the item names of `catalog` in `nameLang` and in English, and the element symbols. `sortedItems` is A to Z. */
 export function createSearchIndex(catalog, nameLang) {
   const sortedItems = sortItemsByName(catalog.items, nameLang)
   const nameFields = [createField(sortedItems, 'en', listEnglishNames)]

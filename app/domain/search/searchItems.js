@@ -1,5 +1,4 @@
 import { removeDuplicates } from '../collections'
-import { listItemsAlphabetically } from './alphabeticalOrder'
 import { findClosestMatches } from './closestMatches'
 import { findDirectMatches } from './directMatches'
 import { foldWords, splitWords } from './normalization'
@@ -17,7 +16,7 @@ const IGNORED_INPUT_PATTERN = /(?<![a-z+])\++|(?<=[\u3099-\u30fa])[b-df-hj-np-tv
 export function matchItems(searchIndex, query, isItemAllowed = () => true) {
   const selectItems = items => removeDuplicates(items.filter(item => isItemAllowed(item)))
   if (query.length > MAX_QUERY_LENGTH) return { items: [], isApproximate: false }
-  if (query.trim() === '') return { items: selectItems(listItemsAlphabetically(searchIndex)), isApproximate: false }
+  if (query.trim() === '') return { items: selectItems(searchIndex.sortedItems), isApproximate: false }
 
   const queryWords = splitWords(foldWords(query).replace(IGNORED_INPUT_PATTERN, ' '))
   if (queryWords.length === 0) return { items: [], isApproximate: false }

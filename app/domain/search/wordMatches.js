@@ -1,7 +1,7 @@
 import { removeDuplicates } from '../collections'
+import { memoize } from '../memoize'
 import { createLineTable, forEachMatchingLine } from './lineTable'
 import { containsHan, COSTS, getMaxEdits } from './matchCosts'
-import { memoize } from './memoize'
 import { getWordEntries } from './nameEntries'
 import { foldWords, splitWords } from './normalization'
 import { findTypoMatches } from './typoMatches'
@@ -30,7 +30,7 @@ function matchWord(field, queryWord, editLimit) {
   for (const entry of getAbbreviations(field)) {
     if (queryWord.startsWith(entry.key)) setCost(entry, COSTS.abbreviation)
   }
-  if (maxEdits > 0) findTypoMatches(wordEntries, queryWord, maxEdits).forEach(({ entry, cost }) => setCost(entry, cost))
+  findTypoMatches(wordEntries, queryWord, maxEdits).forEach(({ entry, cost }) => setCost(entry, cost))
   forEachMatchingLine(getWordTable(wordEntries), queryWord, (lineIndex, isPrefix, isWholeLine) => {
     if (isPrefix) setCost(wordEntries[lineIndex], isWholeLine ? 0 : COSTS.prefix)
     else if (canBeInfix) setCost(wordEntries[lineIndex], COSTS.infix)

@@ -20,6 +20,10 @@ test('refiner recipes rank by margin per hour', () => {
   expect(listOutputIds(refinerRanking).slice(0, 3)).toEqual(['nitrogen-salt', 'chlorine', 'ionised-cobalt'])
 })
 
+test('a ranking is computed once for equal options', () => {
+  expect(rankByProfit(catalog, { station: 'refiner' })).toBe(refinerRanking)
+})
+
 test('the refiner ranking uses common inputs only', () => {
   const inputIds = refinerRanking.flatMap(entry => entry.optionIds)
   expect(new Set(inputIds.map(itemId => catalog.itemsById.get(itemId).availability))).toEqual(new Set(['common']))

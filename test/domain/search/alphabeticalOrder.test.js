@@ -1,15 +1,15 @@
 import { LANG_CODES } from '../../../app/domain/language/languages'
-import { groupItemsByInitial, listItemsAlphabetically } from '../../../app/domain/search/alphabeticalOrder'
+import { groupItemsByInitial } from '../../../app/domain/search/alphabeticalOrder'
 import { removeQuotes } from '../../../app/domain/search/collation'
 import { createSearchIndex } from '../../../app/domain/search/searchIndex'
 import { getSearchIndex } from '../../fixtures/searchIndexes'
 import { catalog } from '../../support/catalog'
 
-const groupAllItems = searchIndex => groupItemsByInitial(searchIndex, listItemsAlphabetically(searchIndex))
+const groupAllItems = searchIndex => groupItemsByInitial(searchIndex, searchIndex.sortedItems)
 
 describe.each(LANG_CODES)('%s', nameLang => {
   test('sorts names as Intl.Collator does', () => {
-    const names = listItemsAlphabetically(getSearchIndex(nameLang)).map(item => removeQuotes(item.names[nameLang]))
+    const names = getSearchIndex(nameLang).sortedItems.map(item => removeQuotes(item.names[nameLang]))
     expect(names).toEqual([...names].sort(new Intl.Collator(nameLang).compare))
   })
 

@@ -2,7 +2,6 @@ import * as fc from 'fast-check'
 
 import { groupByKeys } from '../../../app/domain/collections'
 import { LANG_CODES } from '../../../app/domain/language/languages'
-import { listItemsAlphabetically } from '../../../app/domain/search/alphabeticalOrder'
 import { createSearchIndex } from '../../../app/domain/search/searchIndex'
 import { matchItems, MAX_QUERY_LENGTH, searchItems } from '../../../app/domain/search/searchItems'
 import { generateImperfectQueries } from '../../fixtures/imperfectQueries'
@@ -127,7 +126,7 @@ describe('filter', () => {
 
 describe('queries without a name', () => {
   test.each(['', '  '])('lists every item alphabetically for %j', query => {
-    expect(searchItems(englishIndex, query)).toEqual(listItemsAlphabetically(englishIndex))
+    expect(searchItems(englishIndex, query)).toEqual(englishIndex.sortedItems)
   })
 
   test.each(['zzqx', '???', '+', '.*', '🧪', '\ud83d'])('matches nothing for %j', query => {
