@@ -15,7 +15,7 @@ test('check 8: without the model, "From the cookbook" lists the Stasis Device re
 
   expect(screen.getByRole('heading', { name: 'From the cookbook' })).toBeVisible()
   expect(listRecipeRows()).toEqual([
-    '1 Stasis Device from 1 Quantum Processor, 1 Cryogenic Chamber and 1 Iridesite, Crafting',
+    'Stasis Device ×1 from 1 Quantum Processor, 1 Cryogenic Chamber and 1 Iridesite, Crafting',
   ])
 })
 

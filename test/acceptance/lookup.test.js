@@ -10,7 +10,7 @@ test('check 1: "chlor" lists Chlorine first, with its refiner recipes', async ()
 
   expect(listItemRows()[0]).toMatch(/^Chlorine,/)
   expect(screen.getByRole('heading', { name: 'Refiner' })).toBeVisible()
-  expect(listRecipeRows()[0]).toBe('5 Chlorine from 2 Salt and 2 Oxygen, Medium Refiner, 0.36 s')
+  expect(listRecipeRows()[0]).toBe('Chlorine ×5 from 2 Salt and 2 Oxygen, Medium Refiner, 0.36 s')
 })
 
 test('check 2: the Cooking chip lists only cooking recipes', async () => {
@@ -52,5 +52,5 @@ test('check 7: with German names, a German query finds the item and its page is 
   await pressButton(/^Sauerstoff,/)
 
   expect(screen.getByRole('heading', { name: 'Sauerstoff' })).toBeVisible()
-  expect(listRecipeRows()[0]).toMatch(/^\d+ Sauerstoff from/)
+  expect(listRecipeRows()[0]).toMatch(/^Sauerstoff ×\d+ from/)
 })

@@ -4,7 +4,7 @@ import { SHORT_SWIPE, swipeRecipe } from '../support/gestures'
 import { listRecipeRows, performRowAction } from '../support/queries'
 import { advanceTime, enterText, openTab, pressButton, renderApp, renderApps } from '../support/renderApp'
 
-const CHLORINE_ROW = '6 Chlorine from 1 Chlorine and 2 Oxygen, Medium Refiner, 0.36 s'
+const CHLORINE_ROW = 'Chlorine ×6 from 1 Chlorine and 2 Oxygen, Medium Refiner, 0.36 s'
 
 describe('check 5: a refiner recipe pinned by a swipe', () => {
   async function pinBySwipe() {

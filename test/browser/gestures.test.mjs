@@ -33,7 +33,7 @@ async function readPinnedRecipeIds() {
 test('a short swipe reveals Pin, which pins the recipe', async () => {
   await openPage('/search?q=chlorine')
 
-  await dragFinger(getRow(/^5 Chlorine/), { x: -100 })
+  await dragFinger(getRow(/^Chlorine ×5/), { x: -100 })
   assert.deepEqual(await readPinnedRecipeIds(), [])
   await tapByRole(page, 'button', /^Pin$/)
 
@@ -43,7 +43,7 @@ test('a short swipe reveals Pin, which pins the recipe', async () => {
 test('a full swipe pins the recipe', async () => {
   await openPage('/item/chlorine')
 
-  await dragFinger(getRow(/^5 Chlorine/), { x: -280 })
+  await dragFinger(getRow(/^Chlorine ×5/), { x: -280 })
 
   assert.deepEqual(await readPinnedRecipeIds(), ['refiner-124'])
 })
@@ -57,14 +57,14 @@ test('a pinned row fades in at its new position', async () => {
     return values
   })
 
-  await dragFinger(getRow(/^2 Chlorine/), { x: -280 })
+  await dragFinger(getRow(/^Chlorine ×2/), { x: -280 })
 
   await assert.doesNotReject(page.waitForFunction(values => values.some(value => value > 0 && value < 1), opacities))
 })
 
 test('a tap on a swiped row closes it and opens no page', async () => {
   await openPage('/search?q=chlorine')
-  await dragFinger(getRow(/^5 Chlorine/), { x: -100 })
+  await dragFinger(getRow(/^Chlorine ×5/), { x: -100 })
 
   await tapByRole(page, 'button', 'Hide the pin action')
   await page.getByRole('button', { name: /^Pin$/ }).waitFor({ state: 'detached' })
@@ -74,7 +74,7 @@ test('a tap on a swiped row closes it and opens no page', async () => {
 
 test('a vertical drag on a recipe row scrolls the list', async () => {
   await openPage('/search?q=chlorine')
-  const row = getRow(/^1 Chlorine from 2 Salt/)
+  const row = getRow(/^Chlorine ×1 from 2 Salt/)
   const { y: initialY } = await row.boundingBox()
 
   await dragFinger(row, { y: -150 })
@@ -85,7 +85,7 @@ test('a vertical drag on a recipe row scrolls the list', async () => {
 test('a full swipe on the Pinned tab removes the pin', async () => {
   await openPage('/pinned', PINNED_RECIPE_IDS)
 
-  await dragFinger(getRow(/^6 Chlorine/), { x: -250 })
+  await dragFinger(getRow(/^Chlorine ×6/), { x: -250 })
 
   assert.deepEqual(await readPinnedRecipeIds(), ['refiner-124', 'refiner-46'])
 })
@@ -101,7 +101,7 @@ test('dragging a handle reorders the pins', async () => {
 test('scrolling the Pinned tab reaches the last of 40 pins', async () => {
   const refinerIds = Array.from({ length: 39 }, (_, index) => `refiner-${index + 1}`)
   await openPage('/pinned', [...refinerIds, 'crafting-glass'])
-  const lastRow = page.getByRole('button', { name: /^1 Glass .* Crafting$/ })
+  const lastRow = page.getByRole('button', { name: /^Glass ×1 .* Crafting$/ })
 
   await page.mouse.move(200, 400)
   for (let scrollCount = 0; scrollCount < 40 && (await lastRow.count()) === 0; scrollCount++) {

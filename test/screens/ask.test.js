@@ -17,7 +17,7 @@ import {
 
 const FIELD_LABEL = 'Your question'
 const QUESTION = 'I need 5 Warp Cells'
-const WARP_CELL_ROW = '5 Warp Cell from 5 Antimatter Housing and 5 Antimatter, Crafting, 5 batches'
+const WARP_CELL_ROW = 'Warp Cell ×5 from 5 Antimatter Housing and 5 Antimatter, Crafting, 5 batches'
 const WRITING_STATUS = 'Writing on this device…'
 /** The fake model has streamed part of its text by this time. */
 const MID_STREAM_MS = 1200

@@ -31,13 +31,13 @@ const getEmptyHeading = () => screen.getByRole('heading', { name: 'What are you 
 test('Salt and Oxygen lead to Chlorine', async () => {
   await openCombineWith('Salt', 'Oxygen')
 
-  expect(listRecipeRows()[0]).toBe('5 Chlorine from 2 Salt and 2 Oxygen, Medium Refiner, 0.36 s, Gains 755 units')
+  expect(listRecipeRows()[0]).toBe('Chlorine ×5 from 2 Salt and 2 Oxygen, Medium Refiner, 0.36 s, Gains 755 units')
 })
 
 test('the Item Page opens Combine with the item held', async () => {
   await combineFromItemPage('heat-capacitor')
 
-  expect(listRecipeRows()[0]).toMatch(/^1 Circuit Board .*, Needs Poly Fibre, Gains 606,250 units$/)
+  expect(listRecipeRows()[0]).toMatch(/^Circuit Board ×1 .*, Needs Poly Fibre, Gains 606,250 units$/)
 })
 
 test('an item that no recipe takes has no Combine button', async () => {
@@ -53,10 +53,10 @@ test('a suggested item completes a recipe', async () => {
   fireEvent.press(screen.getByLabelText('Poly Fibre'))
   await advanceTime()
 
-  expect(listRecipeRows()[0]).toMatch(/^1 Circuit Board .*, Crafting, Gains 606,250 units$/)
+  expect(listRecipeRows()[0]).toMatch(/^Circuit Board ×1 .*, Crafting, Gains 606,250 units$/)
 })
 
-test.each(['Remove Salt', 'Clear all'])('"%s" empties a selection of Salt', async buttonName => {
+test.each(['Salt, remove', 'Clear all'])('"%s" empties a selection of Salt', async buttonName => {
   await openCombineWith('Salt')
 
   await pressButton(buttonName)
@@ -77,7 +77,7 @@ test('the keyboard’s Done key adds the best match of a misspelt name', async (
 
   await submitQuery(' OXIGEN ')
 
-  expect(screen.getByRole('button', { name: 'Remove Oxygen' })).toBeVisible()
+  expect(screen.getByRole('button', { name: 'Oxygen, remove' })).toBeVisible()
 })
 
 test('the keyboard’s Done key adds nothing for a blank query', async () => {
@@ -102,7 +102,7 @@ test('a query that matches nothing keeps the held items', async () => {
   await submitQuery('zzqxzzqx')
   await pressButton('Back to your items')
 
-  expect(screen.getByRole('button', { name: 'Remove Salt' })).toBeVisible()
+  expect(screen.getByRole('button', { name: 'Salt, remove' })).toBeVisible()
 })
 
 test('More reopens Combine with the items held before', async () => {
@@ -111,7 +111,7 @@ test('More reopens Combine with the items held before', async () => {
   await pressButton('Back')
   await openMorePage('Combine')
 
-  expect(screen.getByRole('button', { name: 'Remove Salt' })).toBeVisible()
+  expect(screen.getByRole('button', { name: 'Salt, remove' })).toBeVisible()
 })
 
 test('combining from an Item Page does not change the selection under More', async () => {

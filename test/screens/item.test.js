@@ -22,7 +22,7 @@ test('an item name in the description opens that item', async () => {
 test('a recipe row opens the Recipe Page', async () => {
   await openItem('chlorine')
 
-  await pressButton(/^5 Chlorine from/)
+  await pressButton(/^Chlorine ×5 from/)
 
   expect(screen.getByRole('heading', { name: 'Refiner recipe' })).toBeVisible()
 })
@@ -32,7 +32,7 @@ test('"Show all" expands "Made by"', async () => {
 
   await pressButton('Show all 25')
 
-  expect(listRecipeRows()[5]).toMatch(/^\d+ Chromatic Metal from/)
+  expect(listRecipeRows()[5]).toMatch(/^Chromatic Metal ×\d+ from/)
 })
 
 test('an item that no recipe makes says so', async () => {

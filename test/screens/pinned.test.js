@@ -34,28 +34,28 @@ describe('the Pinned tab', () => {
   test('groups pins by station, in pin order', async () => {
     await renderPinnedTab()
 
-    expect(listOutputs()).toEqual(['5 Chlorine', '6 Chlorine', '1 Chlorine', '1 Glass'])
+    expect(listOutputs()).toEqual(['Chlorine ×5', 'Chlorine ×6', 'Chlorine ×1', 'Glass ×1'])
   })
 
   test.each([
-    ['moveUp', ['6 Chlorine', '5 Chlorine', '1 Chlorine', '1 Glass']],
-    ['moveDown', ['5 Chlorine', '1 Chlorine', '6 Chlorine', '1 Glass']],
-    ['togglePin', ['5 Chlorine', '1 Chlorine', '1 Glass']],
+    ['moveUp', ['Chlorine ×6', 'Chlorine ×5', 'Chlorine ×1', 'Glass ×1']],
+    ['moveDown', ['Chlorine ×5', 'Chlorine ×1', 'Chlorine ×6', 'Glass ×1']],
+    ['togglePin', ['Chlorine ×5', 'Chlorine ×1', 'Glass ×1']],
   ])('applies the screen reader action %s', async (actionName, expectedOutputs) => {
     await renderPinnedTab()
 
-    await performRowAction(/^6 Chlorine/, actionName)
+    await performRowAction(/^Chlorine ×6/, actionName)
 
     expect(listOutputs()).toEqual(expectedOutputs)
   })
 
   test('restores a removed pin to its position on Undo', async () => {
     await renderPinnedTab()
-    await performRowAction(/^6 Chlorine/, 'togglePin')
+    await performRowAction(/^Chlorine ×6/, 'togglePin')
 
     await pressButton('Undo')
 
-    expect(listOutputs()).toEqual(['5 Chlorine', '6 Chlorine', '1 Chlorine', '1 Glass'])
+    expect(listOutputs()).toEqual(['Chlorine ×5', 'Chlorine ×6', 'Chlorine ×1', 'Glass ×1'])
   })
 })
 
@@ -89,7 +89,7 @@ test('a return to the foreground syncs pins', async () => {
   await act(async () => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active')))
   await advanceTime()
 
-  expect(listOutputs()).toEqual(['1 Glass'])
+  expect(listOutputs()).toEqual(['Glass ×1'])
 })
 
 test.each(['pinned', 'recipe/refiner-125'])('%s keeps the display awake only while it is visible', async location => {

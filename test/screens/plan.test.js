@@ -75,7 +75,7 @@ describe('views', () => {
 
     await pressByRole('radio', 'Steps')
 
-    const name = '600 Chlorine from 240 Salt and 240 Oxygen, Medium Refiner, 43.2 s, 120 batches'
+    const name = 'Chlorine ×600 from 240 Salt and 240 Oxygen, Medium Refiner, 43.2 s, 120 batches'
     expect(screen.getByRole('button', { name })).toBeVisible()
   })
 
@@ -85,7 +85,7 @@ describe('views', () => {
 
     await swipeRecipe('refiner-124', FULL_SWIPE)
 
-    expect(screen.getByRole('button', { name: /^5 Chlorine from .*, Pinned$/ })).toBeVisible()
+    expect(screen.getByRole('button', { name: /^Chlorine ×5 from .*, Pinned$/ })).toBeVisible()
   })
 
   test('a tree row opens its Item Page', async () => {
@@ -103,7 +103,7 @@ describe('choices', () => {
     await renderPlan('item/creature-pellets')
     await enterText('Creature Pellets quantity', '7')
 
-    await pressButton('Change target Creature Pellets')
+    await pressButton('Creature Pellets, change target')
     await enterText('Amount you have', '2')
     await pressButton('Close')
 
@@ -114,7 +114,7 @@ describe('choices', () => {
     await renderPlan('item/warp-cell')
 
     await pressButton('Change Condensed Carbon')
-    await pressByRole('radio', /^1 Condensed Carbon from 2 Carbon,/)
+    await pressByRole('radio', /^Condensed Carbon ×1 from 2 Carbon,/)
     await pressButton('Close')
 
     expect(getMaterial('40 Carbon')).toBeVisible()
@@ -122,7 +122,7 @@ describe('choices', () => {
 
   test('one of 239 options is selected by a misspelt name', async () => {
     await renderPlan('recipe/cooking-913')
-    await pressButton('Change target Fish Biscuit')
+    await pressButton('Fish Biscuit, change target')
     await pressButton(/Swap: 239 options/)
 
     await enterText('Search 239 options', 'stonscale')
@@ -135,7 +135,7 @@ describe('choices', () => {
   test('the any-of menu renders no string outside a Text', async () => {
     await renderPlan('recipe/cooking-913')
 
-    await pressButton('Change target Fish Biscuit')
+    await pressButton('Fish Biscuit, change target')
 
     const views = screen.getByLabelText('How to get it').findAll(node => node.type === 'View')
     expect(views.flatMap(view => view.children).filter(child => typeof child === 'string')).toEqual([])
@@ -143,7 +143,7 @@ describe('choices', () => {
 
   test('"Reset choices" restores the default plan', async () => {
     await renderPlan('item/warp-cell')
-    await pressButton('Change target Warp Cell')
+    await pressButton('Warp Cell, change target')
     await pressByRole('radio', 'Gather or buy it')
     await pressButton('Close')
 
@@ -162,7 +162,7 @@ test('removing one of two targets keeps the other', async () => {
 
   await pressButton('Remove Warp Cell')
 
-  expect(screen.getByRole('button', { name: /^Change target/ })).toHaveAccessibleName('Change target Copper')
+  expect(screen.getByRole('button', { name: /, change target$/ })).toHaveAccessibleName('Copper, change target')
 })
 
 describe.each(['Remove Warp Cell', 'Clear plan'])('"%s"', buttonName => {

@@ -4,14 +4,16 @@ import { StyleSheet } from 'react-native'
 import { sortByKeys } from '../../app/domain/collections'
 import { advanceTime } from './renderApp'
 
-const RECIPE_ROW_PATTERN = /^[\d,]+ .+ from \d/
+const RECIPE_ROW_PATTERN = / ×[\d,]+ from \d/
 const ITEM_ROW_PATTERN = / · ([\d,]+ units?|Currency)$/
 
 /** FlashList recycles its cells, so a row's position is the `top` of its cell and not its order in the tree. */
 function getCellTop(element) {
   if (!element) return 0
-  const { position, top } = StyleSheet.flatten(element.props.style) ?? {}
-  return position === 'absolute' && top !== undefined ? top : getCellTop(element.parent)
+  const { position, top, bottom } = StyleSheet.flatten(element.props.style) ?? {}
+  // A stretched control is also absolute, and has a `bottom`.
+  const isCell = position === 'absolute' && top !== undefined && bottom === undefined
+  return isCell ? top : getCellTop(element.parent)
 }
 
 function listLabels(pattern, queries) {

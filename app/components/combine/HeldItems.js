@@ -9,21 +9,28 @@ import { Button } from '../core/Button'
 import { Chip, ChipRow } from '../core/Chip'
 import { Icon } from '../core/Icon'
 import { SectionHeader } from '../core/SectionHeader'
-import { Touchable } from '../core/Touchable'
+import { StretchedTouchable } from '../core/StretchedTouchable'
 import { ItemName } from '../item/ItemName'
 import { ItemTile, TILE_SIZES } from '../item/ItemTile'
 
 const HeldItem = observer(function HeldItem({ itemId, onRemove }) {
   const styles = useStyles()
   const { isLargeText } = useLayout()
-  const { name } = useItemName(itemId)
+  const { name, langCode } = useItemName(itemId)
 
   return (
-    <Touchable aria-label={`Remove ${name}`} onPress={() => onRemove(itemId)} style={styles.heldItem}>
+    <StretchedTouchable
+      aria-label={`${name}, remove`}
+      accessibilityLanguage={langCode}
+      onPress={() => onRemove(itemId)}
+      style={styles.heldItem}
+      surfaceStyle={styles.heldItemSurface}
+      contentStyle={styles.heldItemContent}
+    >
       {!isLargeText && <ItemTile itemId={itemId} size={TILE_SIZES.small} />}
       <ItemName itemId={itemId} variant='labelBold' style={styles.name} />
       <Icon name='close' size={16} />
-    </Touchable>
+    </StretchedTouchable>
   )
 })
 
@@ -70,14 +77,8 @@ const useStyles = createStylesHook(colors => ({
   container: { gap: SPACING.gap },
   clearButton: { marginVertical: -SPACING.tight, marginHorizontal: -SPACING.screen },
   heldItems: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.tight },
-  heldItem: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 8,
-    maxWidth: '100%',
-    padding: 8,
-    borderRadius: RADII.control,
-    backgroundColor: colors.surface,
-  },
+  heldItem: { maxWidth: '100%' },
+  heldItemSurface: { borderRadius: RADII.control, backgroundColor: colors.surface },
+  heldItemContent: { flexDirection: 'row', alignItems: 'center', gap: 8, padding: 8 },
   name: { flexShrink: 1, minWidth: 0 },
 }))

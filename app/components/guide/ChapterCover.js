@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { useLayout } from '../../context/LayoutContext'
 import { SPACING } from '../../style/tokens'
-import { Card } from '../core/Card'
+import { StretchedCard } from '../core/Card'
 import { Icon } from '../core/Icon'
 import { Text } from '../core/Text'
 import { ItemTile, TILE_SIZES } from '../item/ItemTile'
@@ -13,7 +13,11 @@ export function ChapterCover({ chapter, caption, ...cardProps }) {
   const { isLargeText } = useLayout()
 
   return (
-    <Card aria-label={`${caption}: ${chapter.title}. ${chapter.summary}`} style={styles.card} {...cardProps}>
+    <StretchedCard
+      aria-label={`${caption}: ${chapter.title}. ${chapter.summary}`}
+      contentStyle={styles.content}
+      {...cardProps}
+    >
       <View style={styles.chain}>
         {chapter.coverItemIds.map((itemId, index) => (
           <Fragment key={itemId}>
@@ -27,11 +31,11 @@ export function ChapterCover({ chapter, caption, ...cardProps }) {
       </Text>
       <Text variant='display'>{chapter.title}</Text>
       <Text color='textSecondary'>{chapter.summary}</Text>
-    </Card>
+    </StretchedCard>
   )
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 2, padding: 14 },
+  content: { gap: 2, padding: SPACING.screen },
   chain: { flexDirection: 'row', alignItems: 'center', gap: 4, marginBottom: SPACING.card },
 })

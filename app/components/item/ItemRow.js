@@ -8,7 +8,7 @@ import { formatGroupAndValue } from '../../domain/catalog/values'
 import { useItemName } from '../../hooks/useItemName'
 import { useOpenPage } from '../../hooks/useOpenPage'
 import { SPACING } from '../../style/tokens'
-import { Card } from '../core/Card'
+import { StretchedCard } from '../core/Card'
 import { FALLBACK_DESCRIPTION } from '../core/FallbackLabel'
 import { Icon } from '../core/Icon'
 import { Text } from '../core/Text'
@@ -25,12 +25,12 @@ export const ItemRow = observer(function ItemRow({ itemId, trailingIcon = 'chevr
   const caption = formatGroupAndValue(catalog, catalog.itemsById.get(itemId), settings.nameLang)
 
   return (
-    <Card
+    <StretchedCard
       aria-label={[name, isFallback && FALLBACK_DESCRIPTION, caption].filter(Boolean).join(', ')}
       accessibilityLanguage={langCode}
       isSelected={isSelected}
       onPress={() => openPage('Item', { itemId })}
-      style={isLargeText ? styles.stacked : styles.row}
+      contentStyle={isLargeText ? styles.stacked : styles.row}
       {...cardProps}
     >
       <ItemTile itemId={itemId} size={TILE_SIZES.row} />
@@ -41,7 +41,7 @@ export const ItemRow = observer(function ItemRow({ itemId, trailingIcon = 'chevr
         </Text>
       </View>
       <Icon name={trailingIcon} style={isLargeText && styles.cornerIcon} />
-    </Card>
+    </StretchedCard>
   )
 })
 
@@ -49,5 +49,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.card },
   stacked: { gap: SPACING.tight },
   text: { flex: 1 },
-  cornerIcon: { position: 'absolute', top: SPACING.screen, right: SPACING.gap },
+  cornerIcon: { position: 'absolute', top: SPACING.card + SPACING.tight, right: SPACING.card },
 })

@@ -1,8 +1,9 @@
 import { memo } from 'react'
-import { AccessibilityInfo, StyleSheet } from 'react-native'
+import { AccessibilityInfo, StyleSheet, View } from 'react-native'
 import { useReducedMotion } from 'react-native-reanimated'
 import Sortable from 'react-native-sortables'
 
+import { useLayout } from '../../context/LayoutContext'
 import { useStores } from '../../context/StoreContext'
 import { STATION_LABELS } from '../../domain/catalog/stations'
 import { formatCount } from '../../domain/text/format'
@@ -15,9 +16,13 @@ import { RecipeRow } from '../recipe/RecipeRow'
 import { STATION_ICONS } from '../recipe/stationIcons'
 
 const AUTO_SCROLL_MARGIN = 60
+const HANDLE_HEIGHT = MIN_TOUCH_SIZE + SPACING.screen
+/** The handle extends this far beyond each side of the space that the card reserves for it. */
+const HANDLE_OVERFLOW = SPACING.gap
 
 const PinnedRow = memo(function PinnedRow({ recipe }) {
   const { pins } = useStores()
+  const { isLargeText } = useLayout()
 
   function moveBy(indexOffset) {
     const { recipes } = pins.sections.find(section => section.station === recipe.station)
@@ -31,13 +36,21 @@ const PinnedRow = memo(function PinnedRow({ recipe }) {
     { name: 'moveDown', label: 'Move down', onAction: () => moveBy(1) },
   ]
   const dragHandle = (
-    <Sortable.Handle style={styles.dragHandle}>
+    <Sortable.Handle style={[styles.dragHandle, isLargeText ? styles.topHandle : styles.centeredHandle]}>
       <Icon name='drag-horizontal-variant' size={22} testID='drag-handle' />
     </Sortable.Handle>
   )
 
   // Every row here is pinned, so none carries the "Pinned" label.
-  return <RecipeRow recipe={recipe} isPinned={false} actions={actions} trailing={dragHandle} />
+  return (
+    <RecipeRow
+      recipe={recipe}
+      isPinned={false}
+      actions={actions}
+      trailing={<View style={styles.handleSpacer} />}
+      overlay={dragHandle}
+    />
+  )
 })
 
 function renderRow({ item }) {
@@ -81,12 +94,15 @@ export function PinnedSection({ station, recipes, totalCount, scrollRef }) {
 }
 
 const styles = StyleSheet.create({
+  handleSpacer: { width: MIN_TOUCH_SIZE - 2 * HANDLE_OVERFLOW, height: HANDLE_HEIGHT },
   dragHandle: {
-    alignSelf: 'center',
+    position: 'absolute',
+    right: SPACING.card - HANDLE_OVERFLOW,
     alignItems: 'center',
     justifyContent: 'center',
     width: MIN_TOUCH_SIZE,
-    height: MIN_TOUCH_SIZE + SPACING.screen,
-    marginHorizontal: -SPACING.gap,
+    height: HANDLE_HEIGHT,
   },
+  topHandle: { top: SPACING.card },
+  centeredHandle: { top: '50%', marginTop: -HANDLE_HEIGHT / 2 },
 })

@@ -11,7 +11,7 @@ import { useOpenPage } from '../../hooks/useOpenPage'
 import { createStylesHook } from '../../style/createStylesHook'
 import { SPACING } from '../../style/tokens'
 import { Card } from '../core/Card'
-import { Touchable } from '../core/Touchable'
+import { StretchedTouchable } from '../core/StretchedTouchable'
 import { ItemTile, TILE_SIZES } from '../item/ItemTile'
 import { useLinkStyles } from '../item/LinkedText'
 import { StackLabel } from './StackLabel'
@@ -52,12 +52,13 @@ export const ItemTreeRow = observer(function ItemTreeRow({ entry, caption, trail
       {Array.from({ length: depth }, (_, level) => (
         <View key={level} style={[styles.guideLine, { width: levelIndent * 0.6, marginRight: levelIndent * 0.4 }]} />
       ))}
-      <Touchable
+      <StretchedTouchable
         role='link'
         aria-label={[`${quantity} ${name}`, caption, parentText].filter(Boolean).join(', ')}
         accessibilityLanguage={langCode}
         onPress={() => openPage('Item', { itemId })}
-        style={[styles.link, !isLargeText && styles.inlineLink]}
+        style={styles.fill}
+        contentStyle={[styles.link, !isLargeText && styles.inlineLink]}
       >
         <ItemTile itemId={itemId} size={isLargeText ? TILE_SIZES.medium : TILE_SIZES.small} />
         <StackLabel
@@ -66,7 +67,7 @@ export const ItemTreeRow = observer(function ItemTreeRow({ entry, caption, trail
           quantityProps={{ color: 'textSecondary' }}
           nameProps={{ style: linkStyles.link }}
         />
-      </Touchable>
+      </StretchedTouchable>
       {trailing}
     </View>
   )
@@ -89,6 +90,7 @@ const useStyles = createStylesHook(colors => ({
   card: { paddingVertical: SPACING.tight / 2 },
   row: { flexDirection: 'row' },
   guideLine: { borderRightWidth: 1, borderRightColor: colors.divider },
-  link: { flex: 1, paddingVertical: 4 },
+  fill: { flex: 1 },
+  link: { paddingVertical: 4 },
   inlineLink: { flexDirection: 'row', alignItems: 'center', gap: 8 },
 }))

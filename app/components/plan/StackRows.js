@@ -9,7 +9,7 @@ import { useItemName } from '../../hooks/useItemName'
 import { useOpenPage } from '../../hooks/useOpenPage'
 import { SPACING } from '../../style/tokens'
 import { Icon } from '../core/Icon'
-import { Touchable } from '../core/Touchable'
+import { StretchedTouchable } from '../core/StretchedTouchable'
 import { ItemTile, TILE_SIZES } from '../item/ItemTile'
 import { EditItemButton } from './EditItemButton'
 import { StackLabel } from './StackLabel'
@@ -25,12 +25,13 @@ export const StackRow = observer(function StackRow({ stack, caption, leading, is
 
   return (
     <View style={styles.row}>
-      <Touchable
+      <StretchedTouchable
         role='link'
         aria-label={[`${quantity} ${name}`, caption].filter(Boolean).join(', ')}
         accessibilityLanguage={langCode}
         onPress={() => openPage('Item', { itemId })}
-        style={[styles.content, !isLargeText && styles.line]}
+        style={styles.fill}
+        contentStyle={[styles.content, !isLargeText && styles.line]}
         {...touchableProps}
       >
         <View style={styles.line}>
@@ -43,7 +44,7 @@ export const StackRow = observer(function StackRow({ stack, caption, leading, is
           quantityProps={{ variant: 'bodyBold', color }}
           nameProps={{ color, style: isChecked && styles.strikethrough }}
         />
-      </Touchable>
+      </StretchedTouchable>
       <EditItemButton itemId={itemId} onEdit={onEdit} />
     </View>
   )
@@ -81,7 +82,8 @@ export const MaterialRow = observer(function MaterialRow({ stack, caption, onEdi
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
-  content: { flex: 1, paddingVertical: SPACING.tight },
+  fill: { flex: 1 },
+  content: { paddingVertical: SPACING.tight },
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gap },
   strikethrough: { textDecorationLine: 'line-through' },
 })

@@ -8,7 +8,7 @@ import { MIN_TOUCH_SIZE, SPACING } from '../../style/tokens'
 import { Card } from '../core/Card'
 import { IconButton } from '../core/IconButton'
 import { Stepper } from '../core/Stepper'
-import { Touchable } from '../core/Touchable'
+import { StretchedTouchable } from '../core/StretchedTouchable'
 import { ItemName } from '../item/ItemName'
 import { ItemTile, TILE_SIZES } from '../item/ItemTile'
 import { useUndoableRemoval } from './useUndoableRemoval'
@@ -31,21 +31,23 @@ export const TargetRow = observer(function TargetRow({ itemId, onEdit }) {
   const { isLargeText } = useLayout()
   const { fontScale } = useWindowDimensions()
   const removeWithUndo = useUndoableRemoval()
-  const { name } = useItemName(itemId)
+  const { name, langCode } = useItemName(itemId)
   const target = plan.findTarget(itemId)
 
   // The list's rows are deferred, so the row of a removed target renders once more.
   if (!target) return null
   return (
     <Card style={[styles.card, !isLargeText && styles.row]}>
-      <Touchable
-        aria-label={`Change target ${name}`}
+      <StretchedTouchable
+        aria-label={`${name}, change target`}
+        accessibilityLanguage={langCode}
         onPress={() => onEdit(itemId)}
-        style={isLargeText ? styles.stackedTitle : [styles.title, { flexBasis: estimateTitleWidth(name, fontScale) }]}
+        style={!isLargeText && [styles.title, { flexBasis: estimateTitleWidth(name, fontScale) }]}
+        contentStyle={isLargeText ? styles.stackedTitleContent : styles.titleContent}
       >
         <ItemTile itemId={itemId} size={TILE_SIZES.medium} />
         <ItemName itemId={itemId} variant='bodyBold' style={styles.name} />
-      </Touchable>
+      </StretchedTouchable>
       <Stepper label={`${name} quantity`} value={target.qty} onChange={qty => plan.setTargetQty(itemId, qty)} />
       <IconButton
         icon='close'
@@ -69,16 +71,9 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.gap + NAME_OFFSET,
     paddingRight: MIN_TOUCH_SIZE,
   },
-  title: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.gap,
-    flexGrow: 1,
-    flexShrink: 1,
-    marginLeft: -NAME_OFFSET,
-    paddingRight: SPACING.tight,
-  },
-  stackedTitle: { gap: SPACING.tight, paddingTop: SPACING.tight },
+  title: { flexGrow: 1, flexShrink: 1, marginLeft: -NAME_OFFSET },
+  titleContent: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gap, paddingRight: SPACING.tight },
+  stackedTitleContent: { gap: SPACING.tight, paddingTop: SPACING.tight },
   name: { flexShrink: 1 },
   removeButton: { position: 'absolute', top: SPACING.tight, right: 0 },
 })

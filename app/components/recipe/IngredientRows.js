@@ -13,8 +13,8 @@ import { useOpenPage } from '../../hooks/useOpenPage'
 import { createStylesHook } from '../../style/createStylesHook'
 import { RADII, SPACING } from '../../style/tokens'
 import { Icon } from '../core/Icon'
+import { StretchedTouchable } from '../core/StretchedTouchable'
 import { Text } from '../core/Text'
-import { Touchable } from '../core/Touchable'
 import { ItemName } from '../item/ItemName'
 import { AnyOfTile, ItemTile, TILE_SIZES } from '../item/ItemTile'
 
@@ -23,7 +23,7 @@ function PanelLine({ tile, quantity, trailingIcon, children, ...touchableProps }
   const { isLargeText } = useLayout()
 
   return (
-    <Touchable style={styles.line} {...touchableProps}>
+    <StretchedTouchable contentStyle={styles.line} {...touchableProps}>
       <View style={styles.lineContent}>
         {tile}
         {quantity && (
@@ -35,7 +35,7 @@ function PanelLine({ tile, quantity, trailingIcon, children, ...touchableProps }
         <Icon name={trailingIcon} />
       </View>
       {isLargeText && children}
-    </Touchable>
+    </StretchedTouchable>
   )
 }
 
@@ -77,7 +77,7 @@ export const AnyOfIngredientRow = observer(function AnyOfIngredientRow({ ingredi
   return (
     <View style={styles.panel}>
       <PanelLine
-        aria-label={`${quantity} ${label}, ${title}`}
+        aria-label={`${quantity} ${title}, ${label}`}
         aria-expanded={isExpanded}
         tile={<AnyOfTile size={TILE_SIZES.medium} />}
         quantity={quantity}

@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native'
 
 import { useLayout } from '../../context/LayoutContext'
 import { useStores } from '../../context/StoreContext'
-import { formatRecipeSentence, summarizeRecipe } from '../../domain/catalog/recipeSummary'
+import { formatRecipeLabel, summarizeRecipe } from '../../domain/catalog/recipeSummary'
 import { formatCount } from '../../domain/text/format'
 import { SPACING } from '../../style/tokens'
-import { Card } from '../core/Card'
+import { StretchedCard } from '../core/Card'
 import { Icon } from '../core/Icon'
 import { Text } from '../core/Text'
 import { ItemName } from '../item/ItemName'
@@ -38,7 +38,7 @@ function RecipeInput({ input, nameLang, tileSize }) {
 
 /**
  * A whole recipe on one card, scaled to `batchCount`, which the screen reader reads as one sentence. `note` is text
- * for the end of the last line, `trailing` is an element at the trailing edge, and `children` go below the text.
+ * for the end of the last line, `trailing` is a decoration at the trailing edge, and `children` go below the text.
  * `annotations` are the phrases that `children` show, for the screen reader.
  * Lists use `RecipeRow`, which adds navigation and pinning.
  */
@@ -61,13 +61,12 @@ export const RecipeCard = observer(function RecipeCard({
   const pinnedLabel = isPinned && <PinnedLabel />
 
   return (
-    <Card
-      accessible
-      aria-label={[formatRecipeSentence(summary), batchText, note, ...annotations, isPinned && 'Pinned']
+    <StretchedCard
+      aria-label={[formatRecipeLabel(summary), batchText, note, ...annotations, isPinned && 'Pinned']
         .filter(Boolean)
         .join(', ')}
       accessibilityLanguage={settings.nameLang}
-      style={isLargeText ? styles.stacked : styles.row}
+      contentStyle={isLargeText ? styles.stacked : styles.row}
       {...cardProps}
     >
       {isLargeText ? (
@@ -104,7 +103,7 @@ export const RecipeCard = observer(function RecipeCard({
         {children}
       </View>
       {!isLargeText && trailing}
-    </Card>
+    </StretchedCard>
   )
 })
 

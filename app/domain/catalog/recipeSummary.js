@@ -26,8 +26,17 @@ export function summarizeRecipe(catalog, recipe, nameLang, { batchCount = 1, pre
   }
 }
 
-/** Formats the result of `summarizeRecipe` as one sentence for the screen reader. */
-export function formatRecipeSentence({ outputName, outputQuantity, inputs, equipment, duration }) {
+function formatSentence(outputText, { inputs, equipment, duration }) {
   const inputList = formatList(inputs.map(input => `${input.quantity} ${input.label}`))
-  return [`${outputQuantity} ${outputName} from ${inputList}`, equipment, duration].filter(Boolean).join(', ')
+  return [`${outputText} from ${inputList}`, equipment, duration].filter(Boolean).join(', ')
+}
+
+/** Formats the result of `summarizeRecipe` as prose: "5 Chlorine from 2 Salt and 2 Oxygen, …". */
+export function formatRecipeSentence(summary) {
+  return formatSentence(`${summary.outputQuantity} ${summary.outputName}`, summary)
+}
+
+/** Formats the same sentence as a card's accessible name, which starts with its title: "Chlorine ×5 from …". */
+export function formatRecipeLabel(summary) {
+  return formatSentence(`${summary.outputName} ×${summary.outputQuantity}`, summary)
 }

@@ -6,7 +6,7 @@ const records = {
 }
 
 async function revealPinAction(page) {
-  const row = page.getByRole('button', { name: /^5 .* from / }).first()
+  const row = page.getByRole('button', { name: / ×5 from / }).first()
   await row.evaluate(element => element.scrollIntoView({ block: 'center' }))
   await dragFinger(row, { x: -100 })
 }

@@ -10,7 +10,7 @@ const LARGE_TARGETS = [
 
 const selectView = name => page => tapByRole(page, 'radio', name)
 const tapButton = name => page => tapByRole(page, 'button', name)
-const editFirstTarget = tapButton(/^Change target/)
+const editFirstTarget = tapButton(/, change target$/)
 const openOptions = tapButton(/Swap: 239 options/)
 const searchOptions = query => page => page.getByRole('searchbox', { name: 'Search 239 options' }).fill(query)
 

@@ -1,5 +1,5 @@
 import { listRecipeFigures } from '../../../app/domain/catalog/recipeFigures'
-import { formatRecipeSentence, summarizeRecipe } from '../../../app/domain/catalog/recipeSummary'
+import { formatRecipeLabel, formatRecipeSentence, summarizeRecipe } from '../../../app/domain/catalog/recipeSummary'
 import { catalog } from '../../support/catalog'
 
 function formatRecipe(recipeId, options) {
@@ -29,6 +29,12 @@ describe('summarizeRecipe', () => {
   test('names a category input by its category', () => {
     expect(formatRecipe('cooking-1297')).toContain('1 Any Seafood')
   })
+})
+
+test('formatRecipeLabel starts with the title of the recipe card', () => {
+  const summary = summarizeRecipe(catalog, catalog.recipesById.get('refiner-124'), 'en')
+
+  expect(formatRecipeLabel(summary)).toBe('Chlorine ×5 from 2 Salt and 2 Oxygen, Medium Refiner, 0.36 s')
 })
 
 describe('listRecipeFigures', () => {
