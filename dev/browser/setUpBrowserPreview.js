@@ -1,8 +1,10 @@
 import { emulateFontScale } from './emulateFontScale'
 
 // In the browser a covered screen has `display: none`. Its FlashList then measures 0 and mounts every row.
+// An inactive tab only has a lower `z-index`, so its controls stay focusable. A phone detaches it.
 const PREVIEW_STYLES = `
   [aria-hidden='true'][style*='display: none'] { display: flex !important; visibility: hidden; }
+  [style*='z-index: -1'] > [aria-hidden='true'] { visibility: hidden; }
   input, textarea { outline: none; }
   textarea { field-sizing: content; }
 `

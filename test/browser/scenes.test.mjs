@@ -1,12 +1,19 @@
 import assert from 'node:assert/strict'
 import { after, before, describe, test } from 'node:test'
 
-import { startPreview } from '../../scripts/preview/startPreview.mjs'
+import { DEVICES, startPreview } from '../../scripts/preview/startPreview.mjs'
 import { loadScenes, openScene } from '../../scripts/screenshots/loadScenes.mjs'
 import { listSeriousViolations } from '../support/axe.mjs'
+import { hasAllVisibleWords, listStretchedControls, startsWithTitle } from '../support/stretchedControls.mjs'
+
+const RENDER_DELAY_MS = 100
+const VARIANTS = [
+  { name: 'in the dark theme', device: DEVICES.phone, colorScheme: 'dark' },
+  { name: 'on a tablet', device: DEVICES.tablet, colorScheme: 'light' },
+]
 
 const preview = await startPreview()
-const scenes = await loadScenes()
+const scenes = (await loadScenes()).filter(scene => scene.name.match(process.env.SCENE ?? ''))
 
 after(() => preview.stop())
 
@@ -47,9 +54,38 @@ function describeScene(scene) {
       assert.deepEqual(await viewsWithStrings.allTextContents(), [])
     })
 
+    test('starts the name of each stretched control with its title', async () => {
+      const controls = await listStretchedControls(page)
+
+      assert.deepEqual(
+        controls.filter(control => !startsWithTitle(control)),
+        [],
+      )
+    })
+
+    test('has every visible word of each stretched control in its name', async () => {
+      const controls = await listStretchedControls(page)
+
+      assert.deepEqual(
+        controls.filter(control => !hasAllVisibleWords(control)),
+        [],
+      )
+    })
+
     test('has no serious accessibility violation', async () => {
       assert.deepEqual(await listSeriousViolations(page), [])
     })
+
+    // These change the page, so they come last. Opening the scene again for each would be much slower.
+    for (const { name, device, colorScheme } of VARIANTS) {
+      test(`has no serious accessibility violation ${name}`, async () => {
+        await page.setViewportSize(device.viewport)
+        await page.emulateMedia({ colorScheme })
+        await page.waitForTimeout(RENDER_DELAY_MS)
+
+        assert.deepEqual(await listSeriousViolations(page), [])
+      })
+    }
   })
 }
 
