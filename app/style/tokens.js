@@ -51,6 +51,9 @@ export const TEXT_STYLES = {
   captionBold: { fontFamily: FONTS.sansBold, fontSize: 13, lineHeight: 18 },
 }
 
+/** A header does not scroll, so its text grows less than the content below it. */
+export const HEADER_MAX_FONT_SCALE = 1.4
+
 export const SPACING = { tight: 6, gap: 10, card: 12, screen: 16, section: 24 }
 export const RADII = { card: 12, control: 5 }
 export const FLOATING_SHADOW = '0 2px 10px rgba(0, 0, 0, 0.22)'

@@ -5,13 +5,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useLayout } from '../../context/LayoutContext'
 import { usePane } from '../../context/PaneContext'
 import { createStylesHook } from '../../style/createStylesHook'
-import { SPACING } from '../../style/tokens'
+import { HEADER_MAX_FONT_SCALE, SPACING } from '../../style/tokens'
 import { IconButton } from './IconButton'
 import { Heading } from './Text'
 
 const MIN_HEIGHT = 52
-/** The header does not scroll, so its title grows less than the content below it. */
-const TITLE_MAX_FONT_SCALE = 1.4
 
 /** The first page of the detail pane has no Back button: its list is already beside it. */
 function useHasBackButton() {
@@ -34,7 +32,7 @@ export function ScreenHeader({ title, leading, actions }) {
           <IconButton icon='arrow-left' label='Back' onPress={() => navigation.goBack()} style={styles.backButton} />
         )}
         {leading}
-        <Heading variant='title' maxFontSizeMultiplier={TITLE_MAX_FONT_SCALE} style={styles.title}>
+        <Heading variant='title' maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE} style={styles.title}>
           {title}
         </Heading>
         {actions}

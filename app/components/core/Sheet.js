@@ -5,12 +5,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { scheduleOnRN } from 'react-native-worklets'
 
 import { createStylesHook } from '../../style/createStylesHook'
-import { MOTION_DURATION_MS, PROSE_MAX_WIDTH, RADII, SPACING } from '../../style/tokens'
+import { HEADER_MAX_FONT_SCALE, MOTION_DURATION_MS, PROSE_MAX_WIDTH, RADII, SPACING } from '../../style/tokens'
 import { IconButton } from './IconButton'
 import { Heading } from './Text'
 
 const DISMISS_DISTANCE = 80
-const TITLE_MAX_FONT_SCALE = 1.4
 
 /**
  * A modal bottom card, visible while mounted. Its children scroll. With `hasList` the sheet has its full height and
@@ -57,7 +56,7 @@ export function Sheet({ title, langCode, onClose, onBack, hasList = false, child
                   <Heading
                     variant='title'
                     langCode={langCode}
-                    maxFontSizeMultiplier={TITLE_MAX_FONT_SCALE}
+                    maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
                     style={styles.title}
                   >
                     {title}

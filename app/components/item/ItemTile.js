@@ -5,6 +5,7 @@ import { StyleSheet, Text, View } from 'react-native'
 import { useStores } from '../../context/StoreContext'
 import { useColors } from '../../context/ThemeContext'
 import { getForegroundColor } from '../../domain/contrast'
+import { getItemIcon } from '../../domain/itemIcon'
 import { FONTS } from '../../style/tokens'
 
 export const TILE_SIZES = { inline: 22, small: 28, medium: 36, row: 46, page: 84 }
@@ -21,13 +22,13 @@ function getTileStyle(size) {
 
 /** An item's icon. It is hidden from the screen reader, because the item's name is always beside it. */
 export const ItemTile = memo(function ItemTile({ itemId, size }) {
-  const { color, iconKey, symbol } = useStores().catalog.itemsById.get(itemId)
-  const foregroundColor = getForegroundColor(color)
-  const isActivated = iconKey === 'symbol-activated'
+  const item = useStores().catalog.itemsById.get(itemId)
+  const foregroundColor = getForegroundColor(item.color)
+  const { symbol, glyphName, cornerGlyphName } = getItemIcon(item)
 
   return (
-    <View aria-hidden style={[styles.tile, getTileStyle(size), { backgroundColor: color }]}>
-      {iconKey === 'symbol' || isActivated ? (
+    <View aria-hidden style={[styles.tile, getTileStyle(size), { backgroundColor: item.color }]}>
+      {symbol ? (
         <Text
           allowFontScaling={false}
           style={[styles.symbol, { color: foregroundColor, fontSize: size * SYMBOL_RATIO_BY_LENGTH[symbol.length] }]}
@@ -35,11 +36,11 @@ export const ItemTile = memo(function ItemTile({ itemId, size }) {
           {symbol}
         </Text>
       ) : (
-        <MaterialCommunityIcons name={iconKey} size={Math.round(size * GLYPH_RATIO)} color={foregroundColor} />
+        <MaterialCommunityIcons name={glyphName} size={Math.round(size * GLYPH_RATIO)} color={foregroundColor} />
       )}
-      {isActivated && (
+      {cornerGlyphName && (
         <MaterialCommunityIcons
-          name='star-four-points'
+          name={cornerGlyphName}
           size={size * CORNER_MARK_RATIO}
           color={foregroundColor}
           style={styles.cornerMark}

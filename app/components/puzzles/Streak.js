@@ -1,11 +1,8 @@
 import { StyleSheet, View } from 'react-native'
 
-import { SPACING } from '../../style/tokens'
+import { HEADER_MAX_FONT_SCALE, SPACING } from '../../style/tokens'
 import { Icon } from '../core/Icon'
 import { Text } from '../core/Text'
-
-/** The streak shares the header, which does not scroll, with the title. */
-const MAX_FONT_SCALE = 1.4
 
 export function Streak({ count }) {
   const isActive = count > 0
@@ -13,7 +10,7 @@ export function Streak({ count }) {
   return (
     <View style={styles.row}>
       <Icon name='fire' color={isActive ? 'primary' : 'textSecondary'} />
-      <Text variant={isActive ? 'labelBold' : 'label'} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+      <Text variant={isActive ? 'labelBold' : 'label'} maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}>
         Streak {count}
       </Text>
     </View>

@@ -1,5 +1,5 @@
 import { getDefaultRecipe } from '../catalog/catalog'
-import { getMargin, getStackValue } from '../catalog/values'
+import { getMargin, getStackValue, isCurrency } from '../catalog/values'
 import { listTopProfits } from '../profit/topProfits'
 import { formatMargin, formatNumber, formatUnits } from '../text/format'
 import { formatStack } from '../text/itemLinks'
@@ -58,7 +58,7 @@ export function createProfitAnswer(catalog, parsedQuestion) {
   const { itemIds, quantity } = parsedQuestion
   const [itemId] = itemIds
   // A currency has no margin in units, so the player is asking how to get more of it.
-  if (itemId && catalog.itemsById.get(itemId).baseValue === null) return createMakeAnswer(catalog, parsedQuestion)
+  if (itemId && isCurrency(catalog, itemId)) return createMakeAnswer(catalog, parsedQuestion)
 
   const entries = listEntries(catalog, parsedQuestion).map(entry => removeUnreachableRate(catalog, entry))
   const citations = entries.map(entry => createProfitCitation(entry, itemId, quantity))

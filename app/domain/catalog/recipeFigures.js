@@ -1,5 +1,5 @@
 import { formatDuration, formatUnits } from '../text/format'
-import { getInputValue, getMargin, getStackValue } from './values'
+import { getInputValue, getMargin, getStackValue, isCurrency } from './values'
 
 /** Returns `[{ label, text }]` for `batchCount` batches. A currency output has no value in units, and so no margin. */
 export function listRecipeFigures(catalog, recipe, batchCount) {
@@ -7,7 +7,7 @@ export function listRecipeFigures(catalog, recipe, batchCount) {
   if (recipe.timeSec !== null) figures.push({ label: 'Time', text: formatDuration(recipe.timeSec * batchCount) })
   figures.push({ label: 'Ingredients worth', text: formatUnits(getInputValue(catalog, recipe) * batchCount) })
 
-  if (catalog.itemsById.get(recipe.output.itemId).baseValue !== null) {
+  if (!isCurrency(catalog, recipe.output.itemId)) {
     const margin = getMargin(catalog, recipe) * batchCount
     figures.push(
       { label: 'Output worth', text: formatUnits(getStackValue(catalog, recipe.output) * batchCount) },

@@ -5,7 +5,12 @@ import { getDefaultOptionId } from './ingredients'
 /** The only currency among the items. */
 export const NANITE_ITEM_ID = 'nanite-cluster'
 
-/** Returns the value of `qty` of an item in units. A currency has no `baseValue` and counts as 0. */
+/** A currency has no value in units. */
+export function isCurrency(catalog, itemId) {
+  return catalog.itemsById.get(itemId).baseValue === null
+}
+
+/** Returns the value of `qty` of an item in units. A currency counts as 0. */
 export function getStackValue(catalog, { itemId, qty }) {
   return (catalog.itemsById.get(itemId).baseValue ?? 0) * qty
 }
@@ -26,5 +31,5 @@ export function getMargin(catalog, recipe, optionIds) {
 /** Returns the line under an item's name: "Minerals · 205 units". */
 export function formatGroupAndValue(catalog, item, nameLang) {
   const groupName = getName(catalog.groupsById.get(item.group), nameLang)
-  return `${groupName} · ${item.baseValue === null ? 'Currency' : formatUnits(item.baseValue)}`
+  return `${groupName} · ${isCurrency(catalog, item.id) ? 'Currency' : formatUnits(item.baseValue)}`
 }

@@ -1,4 +1,5 @@
 import { getIngredientLabel } from '../catalog/recipeSummary'
+import { isCurrency } from '../catalog/values'
 import { removeDuplicates } from '../collections'
 import { createHeadingRow } from '../rows/rows'
 import { formatCount, formatList } from '../text/format'
@@ -14,13 +15,12 @@ function applyHeldOptions({ recipe, optionIds, missingInputs }) {
 
 /** `margin` is null if the output is a currency, which has no value in units. */
 function createMatchRow(catalog, match) {
-  const isCurrency = catalog.itemsById.get(match.recipe.output.itemId).baseValue === null
   return {
     type: 'match',
     key: match.recipe.id,
     recipe: applyHeldOptions(match),
     missingInputs: match.missingInputs,
-    margin: isCurrency ? null : match.margin,
+    margin: isCurrency(catalog, match.recipe.output.itemId) ? null : match.margin,
   }
 }
 
