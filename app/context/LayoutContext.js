@@ -16,17 +16,17 @@ const LayoutContext = createContext(null)
 
 export function LayoutProvider({ children }) {
   const { width, height, fontScale } = useWindowDimensions()
-  const isTablet = width >= (width > height ? LANDSCAPE_RAIL_MIN_WIDTH : TABLET_MIN_WIDTH)
+  const hasRail = width >= (width > height ? LANDSCAPE_RAIL_MIN_WIDTH : TABLET_MIN_WIDTH)
   const isLargeText = fontScale >= LARGE_TEXT_MIN_SCALE || width / fontScale < MIN_SCALED_WIDTH
   const isSplit = width >= TABLET_MIN_WIDTH && height >= SPLIT_MIN_HEIGHT && !isLargeText
-  const layout = useMemo(() => ({ isTablet, isSplit, isLargeText }), [isTablet, isSplit, isLargeText])
+  const layout = useMemo(() => ({ hasRail, isSplit, isLargeText }), [hasRail, isSplit, isLargeText])
 
   return <LayoutContext value={layout}>{children}</LayoutContext>
 }
 
 /**
- * Returns `{ isTablet, isSplit, isLargeText }`. `isTablet` selects the layout with a rail, which a phone in landscape
- * also uses. `isSplit` adds the list pane.
+ * Returns `{ hasRail, isSplit, isLargeText }`. `hasRail` is true on a tablet and on a phone in landscape. `isSplit` adds
+ * the list pane.
  */
 export function useLayout() {
   return useContext(LayoutContext)

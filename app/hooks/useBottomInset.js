@@ -11,5 +11,5 @@ export function useTabBarOffset() {
 /** Returns the height at the bottom of the window that the system bar and the floating tab bar cover. */
 export function useBottomInset() {
   const tabBarOffset = useTabBarOffset()
-  return useLayout().isTablet ? tabBarOffset : tabBarOffset + TAB_BAR_HEIGHT
+  return useLayout().hasRail ? tabBarOffset : tabBarOffset + TAB_BAR_HEIGHT
 }

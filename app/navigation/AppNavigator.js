@@ -12,13 +12,13 @@ const Tabs = createBottomTabNavigator()
 
 export function AppNavigator({ navigationRef, onReady }) {
   const colorScheme = useAppColorScheme()
-  const { isTablet } = useLayout()
+  const { hasRail } = useLayout()
 
   return (
     <NavigationContainer ref={navigationRef} theme={NAVIGATION_THEMES[colorScheme]} onReady={onReady}>
       <Tabs.Navigator
         tabBar={tabProps => <TabBar {...tabProps} />}
-        screenOptions={{ headerShown: false, tabBarPosition: isTablet ? 'left' : 'bottom' }}
+        screenOptions={{ headerShown: false, tabBarPosition: hasRail ? 'left' : 'bottom' }}
       >
         {TABS.map(tab => (
           <Tabs.Screen

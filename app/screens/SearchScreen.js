@@ -75,7 +75,7 @@ const SearchResults = observer(function SearchResults() {
 
 export function SearchScreen() {
   // On a tablet the rail shows the mark.
-  const headerMark = !useLayout().isTablet && <Mark width={42} />
+  const headerMark = !useLayout().hasRail && <Mark width={42} />
 
   return (
     <Screen title='Starladle' headerLeading={headerMark} headerActions={<OpenPlanButton />}>

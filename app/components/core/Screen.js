@@ -14,13 +14,13 @@ const SCROLL_EVENT_INTERVAL_MS = 16
  * Use it directly around a FlashList with `useScrollProps`; otherwise use `ScrollScreen`.
  */
 export function Screen({ title, headerLeading, headerActions, maxWidth = PROSE_MAX_WIDTH, children }) {
-  const { isTablet } = useLayout()
+  const { hasRail } = useLayout()
 
   // Edge-to-edge Android does not resize the window for the keyboard, so both platforms need the padding.
   return (
     <KeyboardAvoidingView
       behavior='padding'
-      style={[styles.screen, isTablet && { maxWidth: maxWidth + 2 * SPACING.screen }]}
+      style={[styles.screen, hasRail && { maxWidth: maxWidth + 2 * SPACING.screen }]}
     >
       <ScreenHeader title={title} leading={headerLeading} actions={headerActions} />
       <View style={styles.content}>{children}</View>

@@ -22,11 +22,11 @@ export function ScreenHeader({ title, leading, actions }) {
   const styles = useStyles()
   const navigation = useNavigation()
   const insets = useSafeAreaInsets()
-  const { isTablet } = useLayout()
+  const { hasRail } = useLayout()
   const hasBackButton = useHasBackButton()
 
   return (
-    <View style={[!isTablet && styles.filled, { paddingTop: insets.top }]}>
+    <View style={[!hasRail && styles.filled, { paddingTop: insets.top }]}>
       <View style={styles.row}>
         {hasBackButton && (
           <IconButton icon='arrow-left' label='Back' onPress={() => navigation.goBack()} style={styles.backButton} />

@@ -63,7 +63,7 @@ function NavigationRail(tabProps) {
 
 /** A floating bar on a phone and a rail on a tablet. */
 export function TabBar(tabProps) {
-  return useLayout().isTablet ? <NavigationRail {...tabProps} /> : <FloatingTabBar {...tabProps} />
+  return useLayout().hasRail ? <NavigationRail {...tabProps} /> : <FloatingTabBar {...tabProps} />
 }
 
 const useStyles = createStylesHook(colors => ({

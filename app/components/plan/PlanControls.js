@@ -1,12 +1,10 @@
 import { observer } from 'mobx-react-lite'
-import { Share, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import { useStores } from '../../context/StoreContext'
-import { formatPlanText } from '../../domain/plan/planText'
 import { useOpenSearch } from '../../hooks/useOpenSearch'
 import { SPACING } from '../../style/tokens'
 import { Button } from '../core/Button'
-import { IconButton } from '../core/IconButton'
 import { SegmentedControl } from '../core/SegmentedControl'
 import { useUndoableRemoval } from './useUndoableRemoval'
 
@@ -63,21 +61,6 @@ export const PlanActions = observer(function PlanActions() {
     </View>
   )
 })
-
-export function SharePlanButton() {
-  const { catalog, plan, settings, toast } = useStores()
-
-  async function sharePlan() {
-    const message = formatPlanText(catalog, plan.state, plan.result, settings.nameLang)
-    try {
-      await Share.share({ message })
-    } catch {
-      toast.show('Couldn’t share the plan. Try again.')
-    }
-  }
-
-  return <IconButton icon='export-variant' label='Share plan' onPress={sharePlan} />
-}
 
 const styles = StyleSheet.create({
   viewControl: { paddingVertical: SPACING.tight },
