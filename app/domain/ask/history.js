@@ -17,7 +17,7 @@ export function trimHistory(entries) {
 
 /**
  * Returns the answer that `entry` stores. An entry has no batch counts or plan target, so they come from answering its
- * question again, unless another name language or dataset has changed the result.
+ * question again, unless another name language or dataset has changed its recipes.
  */
 export function restoreAnswer(searchIndex, entry) {
   const { catalog } = searchIndex
@@ -26,11 +26,9 @@ export function restoreAnswer(searchIndex, entry) {
   if (entry.answer === currentAnswer.text || entry.answer === UNKNOWN_ITEM_TEXT || hasMissingItem) return currentAnswer
 
   const storedAnswer = { ...currentAnswer, source: entry.source, text: entry.answer }
-  const citations = entry.citedRecipeIds.map(id =>
-    currentAnswer.contextCitations.find(({ recipeId }) => recipeId === id),
-  )
-  if (entry.source === 'model' && citations.length > 0 && citations.every(Boolean))
-    return { ...storedAnswer, citations }
+  const currentCitations = [...currentAnswer.citations, ...currentAnswer.contextCitations]
+  const citations = entry.citedRecipeIds.map(id => currentCitations.find(({ recipeId }) => recipeId === id))
+  if (citations.length > 0 && citations.every(Boolean)) return { ...storedAnswer, citations }
 
   const recipeIds = entry.citedRecipeIds.filter(recipeId => catalog.recipesById.has(recipeId))
   return {

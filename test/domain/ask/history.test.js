@@ -10,6 +10,11 @@ test.each([cookbookAnswer, modelAnswer])('a $source answer is restored whole', a
   expect(restoreAnswer(searchIndex, serializeAnswer(answer))).toEqual(answer)
 })
 
+test('an entry keeps its batch counts and plan target after a release rewords the answer', () => {
+  const earlierAnswer = { ...cookbookAnswer, text: 'Refine [[salt]] into 600 [[chlorine]].' }
+  expect(restoreAnswer(searchIndex, serializeAnswer(earlierAnswer))).toEqual(earlierAnswer)
+})
+
 test('an entry keeps its text and recipes after a change of name language', () => {
   const entry = serializeAnswer(answerQuestion(getSearchIndex('ru'), 'как сделать антиматерию'))
   expect(restoreAnswer(searchIndex, entry)).toMatchObject({
