@@ -65,6 +65,12 @@ describe('field', () => {
     expect(screen.getByText('Shorten your question to 300 characters.')).toBeVisible()
   })
 
+  test('the counter gives the excess of text over the limit', async () => {
+    await renderAsk('x'.repeat(349))
+
+    expect(screen.getByText('49 too many')).toBeVisible()
+  })
+
   test('Clear returns to the examples', async () => {
     await renderAsk(QUESTION)
 

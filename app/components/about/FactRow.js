@@ -1,15 +1,21 @@
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { SPACING } from '../../style/tokens'
 import { Text } from '../core/Text'
+
+/** When the window's width divided by the font scale is below this, full padding would split the longest words. */
+const MIN_PADDED_SCALED_WIDTH = 110
 
 /**
  * A read-only row of a `MenuList`, with an optional `value` beside its title and `description` below it. It is
  * focusable so that a hardware keyboard can scroll a page that has no controls.
  */
 export function FactRow({ title, value, description }) {
+  const { width, fontScale } = useWindowDimensions()
+  const isNarrow = width / fontScale < MIN_PADDED_SCALED_WIDTH
+
   return (
-    <View accessible tabIndex={0} style={styles.row}>
+    <View accessible tabIndex={0} style={[styles.row, isNarrow && styles.narrowRow]}>
       <Text style={styles.text}>{title}</Text>
       {value && (
         <Text color='textSecondary' style={styles.text}>
@@ -34,6 +40,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.screen,
     paddingVertical: SPACING.card,
   },
+  narrowRow: { paddingHorizontal: SPACING.tight },
   text: { maxWidth: '100%' },
   description: { width: '100%' },
 })

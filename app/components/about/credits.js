@@ -19,13 +19,13 @@ export const CREDIT_SECTIONS = [
     credits: [
       { title: 'English', description: 'SCOWL, © Kevin Atkinson. SCOWL licence.' },
       { title: 'Dutch', description: '© OpenTaal. CC BY 3.0.' },
-      { title: 'French', description: 'Grammalecte, by Olivier R. MPL 2.0.' },
+      { title: 'French', description: 'Olivier R.’s Grammalecte. MPL 2.0.' },
       { title: 'German', description: 'german-wordlist, by enz. CC0 1.0.' },
       { title: 'Italian', description: 'Tesseract, © Hewlett Packard Company and Google Inc. Apache License 2.0.' },
       { title: 'Polish', description: 'Debian’s wpolish. CC BY 4.0.' },
-      { title: 'Portuguese', description: 'Debian’s wportuguese, MPL 1.1, and VERO, © Raimundo Santos Moura, MPL.' },
+      { title: 'Portuguese', description: 'VERO, © Raimundo Santos Moura. MPL.\nDebian’s wportuguese. MPL 1.1.' },
       { title: 'Russian', description: '© Alexander I. Lebedev. BSD-style licence.' },
-      { title: 'Spanish', description: '© Santiago Bosio, MPL 1.1, and Debian’s wspanish, public domain.' },
+      { title: 'Spanish', description: '© Santiago Bosio. MPL 1.1.\nDebian’s wspanish. Public domain.' },
     ],
   },
   {

@@ -43,9 +43,11 @@ export function AnswerSection({ answer }) {
       key={recipeId}
       recipe={catalog.recipesById.get(recipeId)}
       batchCount={batchCount}
-      note={note}
       preferredItemIds={itemIds}
-    />
+      annotations={[note]}
+    >
+      {note && <Text variant='labelBold'>{note}</Text>}
+    </RecipeRow>
   ))
   const actions = <AnswerActions itemId={itemIds[0]} planTarget={planTarget} />
   // "Add to plan" stays beside the recipe that it adds.
@@ -57,7 +59,7 @@ export function AnswerSection({ answer }) {
       <AnswerText text={text} />
       {source === 'model' && (
         <Text variant='caption' color='textSecondary'>
-          AI can make mistakes. The cards are exact.
+          AI can make mistakes. Check the recipes below.
         </Text>
       )}
       {firstRow}

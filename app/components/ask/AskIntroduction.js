@@ -12,7 +12,7 @@ export function AskIntroduction() {
         Ask in your own words
       </Heading>
       <Text color='textSecondary' style={styles.text}>
-        How to make it, what it’s for or what it sells for. Your questions stay on this device.
+        How to make an item, what it’s for or what it’s worth. Your questions stay on this device.
       </Text>
     </View>
   )

@@ -53,7 +53,7 @@ const useStyles = createStylesHook(colors => ({
     borderColor: colors.divider,
     borderRadius: RADII.card,
   },
-  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.tight },
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.tight, paddingRight: 5 },
   status: { flex: 1, paddingVertical: SPACING.gap },
   body: { minHeight: PLACEHOLDER_LINE_WIDTHS.length * TEXT_STYLES.body.lineHeight, paddingRight: SPACING.card },
   placeholderLine: {

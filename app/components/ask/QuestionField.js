@@ -1,6 +1,6 @@
 import { observer } from 'mobx-react-lite'
 import { useRef } from 'react'
-import { StyleSheet, TextInput, View } from 'react-native'
+import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native'
 
 import { useLayout } from '../../context/LayoutContext'
 import { useStores } from '../../context/StoreContext'
@@ -12,12 +12,29 @@ import { Text } from '../core/Text'
 import { TextField } from '../core/TextField'
 
 const MIN_COUNTED_LENGTH = 250
+const INPUT_INSET = 14
+const SCROLLING_LINE_HEIGHT = 20
+/** Keeps the error and the counter in view. */
+const MAX_SCROLLING_HEIGHT = 140
+
+/** Rounds `MAX_SCROLLING_HEIGHT` down to whole lines at `fontScale`. */
+function getScrollingHeight(fontScale) {
+  const lineHeight = SCROLLING_LINE_HEIGHT * fontScale
+  return Math.floor(MAX_SCROLLING_HEIGHT / lineHeight) * lineHeight
+}
+
+function formatCounter(characterCount) {
+  const excessCount = characterCount - MAX_QUESTION_LENGTH
+  if (excessCount > 0) return `${formatNumber(excessCount)} too many`
+  return `${characterCount} of ${MAX_QUESTION_LENGTH} characters`
+}
 
 /** The field has no `maxLength`, which would silently cut pasted text. */
 export const QuestionField = observer(function QuestionField({ autoFocus, onAsk }) {
   const { ask } = useStores()
   const { draft, question, isQuestionTooLong } = ask
   const { isLargeText } = useLayout()
+  const { fontScale } = useWindowDimensions()
   const inputRef = useRef(null)
   const showsCounter = question.length >= MIN_COUNTED_LENGTH
   const showsClearButton = isQuestionTooLong || question === ask.answer?.question
@@ -32,7 +49,8 @@ export const QuestionField = observer(function QuestionField({ autoFocus, onAsk 
   }
 
   function renderInput(inputProps) {
-    return <TextInput {...inputProps} style={[inputProps.style, styles.input, showsCounter && styles.scrollingInput]} />
+    const scrollingStyle = showsCounter && [styles.scrollingInput, { maxHeight: getScrollingHeight(fontScale) }]
+    return <TextInput {...inputProps} style={[inputProps.style, styles.input, scrollingStyle]} />
   }
 
   return (
@@ -41,7 +59,7 @@ export const QuestionField = observer(function QuestionField({ autoFocus, onAsk 
         ref={inputRef}
         icon='chat-question-outline'
         label='Your question'
-        placeholder={isLargeText ? 'Ask' : 'Ask about any item'}
+        placeholder={isLargeText ? 'Question' : 'Ask about any item'}
         value={draft}
         onChangeText={ask.setDraft}
         onSubmitEditing={submitQuestion}
@@ -80,7 +98,7 @@ export const QuestionField = observer(function QuestionField({ autoFocus, onAsk 
       />
       {showsCounter && (
         <Text variant='caption' color={isQuestionTooLong ? 'error' : 'textSecondary'} style={styles.counter}>
-          {`${formatNumber(question.length)} of ${MAX_QUESTION_LENGTH} characters`}
+          {formatCounter(question.length)}
         </Text>
       )}
     </View>
@@ -89,9 +107,9 @@ export const QuestionField = observer(function QuestionField({ autoFocus, onAsk 
 
 const styles = StyleSheet.create({
   container: { gap: SPACING.tight },
-  input: { paddingTop: 14, paddingBottom: 14 },
-  // Keeps the error and the counter in view.
-  scrollingInput: { maxHeight: 160 },
+  input: { paddingTop: INPUT_INSET, paddingBottom: INPUT_INSET },
+  // The inset is a margin because text scrolls through padding.
+  scrollingInput: { lineHeight: SCROLLING_LINE_HEIGHT, marginVertical: INPUT_INSET, paddingTop: 0, paddingBottom: 0 },
   button: { margin: 4 },
   counter: { textAlign: 'right' },
 })

@@ -1,6 +1,7 @@
 import { observer } from 'mobx-react-lite'
 import { View } from 'react-native'
 
+import { useLayout } from '../../context/LayoutContext'
 import { useStores } from '../../context/StoreContext'
 import { createStylesHook } from '../../style/createStylesHook'
 import { SPACING } from '../../style/tokens'
@@ -13,6 +14,7 @@ import { Touchable } from '../core/Touchable'
 export const RecentQuestions = observer(function RecentQuestions({ onReopen }) {
   const styles = useStyles()
   const { ask, toast } = useStores()
+  const { isLargeText } = useLayout()
   if (ask.history.length === 0) return null
 
   function clearHistory() {
@@ -34,7 +36,7 @@ export const RecentQuestions = observer(function RecentQuestions({ onReopen }) {
       {ask.history.map(entry => (
         <Touchable key={entry.id} aria-label={entry.question} onPress={() => onReopen(entry)} style={styles.row}>
           <Text style={styles.question}>{entry.question}</Text>
-          <Icon name='arrow-top-left' size={18} />
+          {!isLargeText && <Icon name='arrow-top-left' size={18} />}
         </Touchable>
       ))}
     </View>

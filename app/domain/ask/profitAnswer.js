@@ -1,7 +1,7 @@
 import { getDefaultRecipe } from '../catalog/catalog'
 import { getMargin, getStackValue, isCurrency } from '../catalog/values'
 import { listTopProfits } from '../profit/topProfits'
-import { formatMargin, formatNumber, formatUnits } from '../text/format'
+import { formatMargin, formatUnits } from '../text/format'
 import { formatStack } from '../text/itemLinks'
 import { countBatchesForInput, countBatchesForOutput } from './batches'
 import { createCitation } from './citations'
@@ -25,7 +25,7 @@ function createProfitCitation({ recipe, optionIds, margin, marginPerHour }, item
   const batchCount = optionIds.includes(itemId)
     ? countBatchesForInput(recipe, itemId, quantity)
     : countBatchesForOutput(recipe, quantity)
-  const note = marginPerHour ? `+${formatNumber(marginPerHour)} an hour` : `+${formatUnits(margin * batchCount)}`
+  const note = marginPerHour ? `+${formatUnits(marginPerHour)} an hour` : `+${formatUnits(margin * batchCount)}`
   return { ...createCitation(recipe, batchCount), note }
 }
 
@@ -49,7 +49,7 @@ function formatNoProfit(catalog, parsedQuestion) {
 /** Returns two sentences: the instruction and its margin. */
 function describeBestEntry(catalog, { recipe, margin, marginPerHour }, batchCount, itemIds) {
   const instruction = lowerFirstLetter(formatInstruction(catalog, recipe, batchCount, itemIds))
-  const rate = marginPerHour ? `, or ${formatUnits(marginPerHour)} an hour if you keep it supplied` : ''
+  const rate = marginPerHour ? `, or ${formatUnits(marginPerHour)} an hour if you keep the refiner supplied` : ''
   return [`For the best return, ${instruction}`, `That gains ${formatUnits(margin * batchCount)}${rate}.`]
 }
 

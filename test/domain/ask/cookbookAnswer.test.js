@@ -59,6 +59,10 @@ describe('combine', () => {
     expect(getText('combine', itemIds)).toMatch(expected)
   })
 
+  test('names what a third ingredient would make', () => {
+    expect(getText('combine', ['gold', 'silver'])).toMatch(/ With Indium as well, they make Chromatic Metal\.$/)
+  })
+
   test('limits the batches by the scarcer item', () => {
     expect(getText('combine', ['salt', 'oxygen'], { quantity: 100, secondItemQuantity: 40 })).toMatch(
       /^Refine 40 Salt and 40 Oxygen into 100 Chlorine/,
@@ -84,6 +88,10 @@ describe('profit', () => {
   test('cites the top of the ranking in order', () => {
     const expectedIds = listTopProfits(catalog).map(entry => entry.recipe.id)
     expect(createAnswer('profit', []).citations.map(citation => citation.recipeId)).toEqual(expectedIds.slice(0, 4))
+  })
+
+  test('notes the hourly margin of a refiner recipe in units', () => {
+    expect(createAnswer('profit', ['oxygen']).citations[0].note).toBe('+9,570,000 units an hour')
   })
 
   test('states the margin of the best recipe for an item', () => {
