@@ -100,7 +100,7 @@ test('a query that matches nothing keeps the held items', async () => {
   await openCombineWith('Salt')
 
   await submitQuery('zzqxzzqx')
-  await pressButton('Back to your items')
+  await pressButton('Cancel search')
 
   expect(screen.getByRole('button', { name: 'Salt, remove' })).toBeVisible()
 })

@@ -67,7 +67,7 @@ test('the refiner size filters the hourly ranking', async () => {
   await pressByRole('radio', 'Medium')
 
   expect(listRecipeRows()[0]).toBe(
-    'Chlorine ×6 from 1 Chlorine and 2 Oxygen, Medium Refiner, 0.36 s, 957 units a batch, 9,570,000 units an hour',
+    'Chlorine ×6 from 1 Chlorine and 2 Oxygen, Medium Refiner, 0.36 s, 9,570,000 units an hour, 957 units gained per batch',
   )
 })
 

@@ -37,6 +37,12 @@ describe('the Pinned tab', () => {
     expect(listOutputs()).toEqual(['Chlorine ×5', 'Chlorine ×6', 'Chlorine ×1', 'Glass ×1'])
   })
 
+  test('gives no drag handle to the only pin of a station', async () => {
+    await renderPinnedTab()
+
+    expect(screen.getAllByTestId('drag-handle', { includeHiddenElements: true })).toHaveLength(3)
+  })
+
   test.each([
     ['moveUp', ['Chlorine ×6', 'Chlorine ×5', 'Chlorine ×1', 'Glass ×1']],
     ['moveDown', ['Chlorine ×5', 'Chlorine ×1', 'Chlorine ×6', 'Glass ×1']],

@@ -2,6 +2,7 @@ import { observer } from 'mobx-react-lite'
 import { useRef } from 'react'
 import { StyleSheet, View } from 'react-native'
 
+import { useLayout } from '../../context/LayoutContext'
 import { formatMatchCounts } from '../../domain/combine/combineRows'
 import { useAnnouncement } from '../../hooks/useAnnouncement'
 import { SPACING } from '../../style/tokens'
@@ -28,13 +29,15 @@ function renderRow({ item: row }) {
 /** The held items of `combine` and the recipes that take them. */
 export const CombineResults = observer(function CombineResults({ combine }) {
   const listRef = useRef(null)
+  const { hasRail, isSplit, isLargeText } = useLayout()
+  const hasSpareHeight = isSplit || (!hasRail && !isLargeText)
   useAnnouncement(formatMatchCounts(combine.rows))
 
   const emptyState = (
-    <View style={styles.empty}>
+    <View style={hasSpareHeight && styles.empty}>
       <EmptyState
         title='What are you holding?'
-        message='Add items from your inventory to see what they make together.'
+        message='Add items to see what they make together.'
         action={{
           label: 'Try an example',
           icon: 'set-center',

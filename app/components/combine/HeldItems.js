@@ -42,25 +42,23 @@ const SuggestedItem = observer(function SuggestedItem({ itemId, onAdd }) {
 /** The items in `combine`, each removed by a press, and suggestions for the next one. */
 export const HeldItems = observer(function HeldItems({ combine }) {
   const styles = useStyles()
+  const { isLargeText } = useLayout()
   const { heldItemIds, suggestedItemIds, toggleItem } = combine
+  const clearButton = (
+    <Button variant='plain' label='Clear all' onPress={() => combine.setHeldItemIds([])} style={styles.clearButton} />
+  )
 
   return (
     <View style={styles.container}>
       {heldItemIds.length > 0 && (
         <>
-          <SectionHeader title='You hold'>
-            <Button
-              variant='plain'
-              label='Clear all'
-              onPress={() => combine.setHeldItemIds([])}
-              style={styles.clearButton}
-            />
-          </SectionHeader>
+          <SectionHeader title='You hold'>{!isLargeText && clearButton}</SectionHeader>
           <View style={styles.heldItems}>
             {heldItemIds.map(itemId => (
               <HeldItem key={itemId} itemId={itemId} onRemove={toggleItem} />
             ))}
           </View>
+          {isLargeText && clearButton}
         </>
       )}
       {/* The key returns the row to its start when the suggestions change. */}
@@ -75,7 +73,7 @@ export const HeldItems = observer(function HeldItems({ combine }) {
 
 const useStyles = createStylesHook(colors => ({
   container: { gap: SPACING.gap },
-  clearButton: { marginVertical: -SPACING.tight, marginHorizontal: -SPACING.screen },
+  clearButton: { alignSelf: 'flex-start', marginVertical: -SPACING.tight, marginHorizontal: -SPACING.screen },
   heldItems: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.tight },
   heldItem: { maxWidth: '100%' },
   heldItemSurface: { borderRadius: RADII.control, backgroundColor: colors.surface },

@@ -49,8 +49,8 @@ export const IngredientPicker = observer(function IngredientPicker({ combine, qu
   const emptyState = (
     <EmptyState
       title={NO_MATCH_TITLE}
-      message='Check the spelling. Only items that go into a recipe are listed.'
-      action={{ label: 'Back to your items', icon: 'arrow-left', onPress: () => combine.setQuery('') }}
+      message='Check the spelling, or try an item that goes into a recipe.'
+      action={{ label: 'Cancel search', icon: 'close', onPress: () => combine.setQuery('') }}
     />
   )
 

@@ -11,12 +11,19 @@ const MIN_FRACTION = 0.02
 /** A recipe with its score as a bar and as text. `batchText` may be null. */
 export function RankingEntry({ recipe, fraction, scoreText, scoreLabel, batchText }) {
   return (
-    <RecipeRow recipe={recipe} note={batchText} annotations={[`${scoreText} ${scoreLabel}`]}>
+    <RecipeRow recipe={recipe} annotations={[`${scoreText} ${scoreLabel}`, batchText]}>
       <View style={styles.score}>
         <ProgressBar fraction={Math.max(fraction, MIN_FRACTION)} />
-        <Text variant='label' color='textSecondary'>
-          <Text variant='labelBold'>{scoreText}</Text> {scoreLabel}
-        </Text>
+        <View>
+          <Text variant='label' color='textSecondary'>
+            <Text variant='labelBold'>{scoreText}</Text> {scoreLabel}
+          </Text>
+          {batchText && (
+            <Text variant='caption' color='textSecondary'>
+              {batchText}
+            </Text>
+          )}
+        </View>
       </View>
     </RecipeRow>
   )

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native'
 
 import { createStylesHook } from '../../style/createStylesHook'
+import { RADII } from '../../style/tokens'
 import { Icon } from '../core/Icon'
 import { Text } from '../core/Text'
 import { Touchable } from '../core/Touchable'
@@ -27,6 +28,7 @@ export function PinSwipeAction({ isPinned, onPress }) {
 }
 
 const useStyles = createStylesHook(colors => ({
-  background: { alignItems: 'flex-end', backgroundColor: colors.primary },
+  // The left inset keeps the colour out of the row's anti-aliased leading corners.
+  background: { left: RADII.card, alignItems: 'flex-end', backgroundColor: colors.primary },
   button: { flex: 1, width: ACTION_WIDTH, alignItems: 'center', justifyContent: 'center' },
 }))

@@ -20,7 +20,7 @@ const HANDLE_HEIGHT = MIN_TOUCH_SIZE + SPACING.screen
 /** The handle extends this far beyond each side of the space that the card reserves for it. */
 const HANDLE_OVERFLOW = SPACING.gap
 
-const PinnedRow = memo(function PinnedRow({ recipe }) {
+const SortableRow = memo(function SortableRow({ recipe }) {
   const { pins } = useStores()
   const { isLargeText } = useLayout()
 
@@ -53,8 +53,13 @@ const PinnedRow = memo(function PinnedRow({ recipe }) {
   )
 })
 
-function renderRow({ item }) {
-  return <PinnedRow recipe={item} />
+function renderSortableRow({ item }) {
+  return <SortableRow recipe={item} />
+}
+
+/** A station's only pin cannot move, so it has no drag handle. */
+function renderFixedRow({ item }) {
+  return <RecipeRow recipe={item} isPinned={false} />
 }
 
 /** One station's pins, reordered by dragging. `recipes` holds the mounted rows, and `totalCount` counts all. */
@@ -73,7 +78,7 @@ export function PinnedSection({ station, recipes, totalCount, scrollRef }) {
       <Sortable.Grid
         customHandle
         data={recipes}
-        renderItem={renderRow}
+        renderItem={totalCount > 1 ? renderSortableRow : renderFixedRow}
         rowGap={SPACING.gap}
         overDrag='vertical'
         dragActivationDelay={0}

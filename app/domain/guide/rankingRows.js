@@ -46,7 +46,7 @@ export function buildRankingRows(catalog, rankingId, { refinerSize, expandedRank
       fraction: score / maxScore,
       scoreText: formatUnits(score),
       scoreLabel,
-      batchText: isHourly ? `${formatUnits(margin)} a batch` : null,
+      batchText: isHourly ? `${formatUnits(margin)} gained per batch` : null,
     })),
     ...(isCollapsed ? [{ type: 'showMore', rankingId, hiddenCount: entries.length - COLLAPSED_ENTRY_COUNT }] : []),
   ]

@@ -5,6 +5,9 @@ const records = {
   pins: createPinRecords(['refiner-125', 'refiner-52', 'crafting-warp-cell', 'crafting-stasis-device', 'cooking-65']),
 }
 
+/** The Pinned tab mounts its rows in a background render. */
+const waitForPins = page => page.getByRole('heading', { name: 'Refiner' }).waitFor()
+
 async function revealPinAction(page) {
   const row = page.getByRole('button', { name: / ×5 from / }).first()
   await row.evaluate(element => element.scrollIntoView({ block: 'center' }))
@@ -13,7 +16,7 @@ async function revealPinAction(page) {
 
 export const scenes = [
   { name: 'pinned-empty', path: '/pinned' },
-  { name: 'pinned', path: '/pinned', records },
+  { name: 'pinned', path: '/pinned', records, prepare: waitForPins },
   { name: 'pins-in-search', records },
   { name: 'pin-swipe', path: '/search?q=chlorine', records, prepare: revealPinAction },
   {
