@@ -39,7 +39,7 @@ export function MoreScreen() {
           screenName='Settings'
           icon='cog-outline'
           title='Settings'
-          description='Language, appearance, tip and about'
+          description='Language, appearance and more'
         />
       </MenuList>
     </ScrollScreen>

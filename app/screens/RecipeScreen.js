@@ -5,13 +5,12 @@ import { StyleSheet, View } from 'react-native'
 import { KeepAwake } from '../components/core/KeepAwake'
 import { Screen } from '../components/core/Screen'
 import { SectionHeader } from '../components/core/SectionHeader'
-import { Stepper } from '../components/core/Stepper'
-import { Text } from '../components/core/Text'
 import { ItemRow } from '../components/item/ItemRow'
 import { ROW_LIST_PROPS } from '../components/list/RowList'
 import { PinButton } from '../components/pins/PinButton'
 import { AddToPlanButton } from '../components/plan/AddToPlanButton'
-import { AnyOfIngredientRow, ItemIngredientRow, OptionRow, PanelEdge } from '../components/recipe/IngredientRows'
+import { AnyOfIngredientRow, ItemIngredientRow, OptionRow, PanelRow } from '../components/recipe/IngredientRows'
+import { IngredientsHeader } from '../components/recipe/IngredientsHeader'
 import { RecipeBanner } from '../components/recipe/RecipeBanner'
 import { RecipeFigures } from '../components/recipe/RecipeFigures'
 import { useStores } from '../context/StoreContext'
@@ -33,7 +32,7 @@ function RecipePage({ recipe, initialBatchCount }) {
   const listedIndexes = useDeferredValue(expandedIndexes)
   const rows = useMemo(() => buildIngredientRows(recipe, listedIndexes), [recipe, listedIndexes])
 
-  function renderRow({ item: row }) {
+  function renderRowContent(row) {
     if (row.type === 'option') return <OptionRow itemId={row.itemId} isFirst={row.isFirst} isLast={row.isLast} />
     const quantity = formatNumber(row.ingredient.qty * batchCount)
     if (row.type === 'item') return <ItemIngredientRow itemId={row.ingredient.itemId} quantity={quantity} />
@@ -47,24 +46,23 @@ function RecipePage({ recipe, initialBatchCount }) {
     )
   }
 
+  function renderRow({ item: row, index }) {
+    return (
+      <PanelRow isFirst={index === 0} isLast={index === rows.length - 1}>
+        {renderRowContent(row)}
+      </PanelRow>
+    )
+  }
+
   const header = (
     <View style={styles.header}>
       <RecipeBanner recipe={recipe} batchCount={batchCount} />
-      <SectionHeader title='Ingredients'>
-        <View style={styles.batches}>
-          <Text aria-hidden variant='caption' color='textSecondary'>
-            Batches
-          </Text>
-          <Stepper label='Batches' value={batchCount} onChange={setBatchCount} />
-        </View>
-      </SectionHeader>
-      <PanelEdge side='top' />
+      <IngredientsHeader batchCount={batchCount} onChangeBatchCount={setBatchCount} />
     </View>
   )
 
   const footer = (
     <View style={styles.footer}>
-      <PanelEdge side='bottom' />
       <RecipeFigures recipe={recipe} batchCount={batchCount} />
       <AddToPlanButton itemId={recipe.output.itemId} qty={recipe.output.qty * batchCount} recipeId={recipe.id} />
       <SectionHeader title='Makes' />
@@ -96,7 +94,6 @@ export function RecipeScreen({ route }) {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: SPACING.gap, paddingTop: SPACING.screen },
-  batches: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.gap, maxWidth: '100%' },
-  footer: { gap: SPACING.gap },
+  header: { gap: SPACING.gap, paddingTop: SPACING.screen, paddingBottom: SPACING.gap },
+  footer: { gap: SPACING.gap, paddingTop: SPACING.gap },
 })

@@ -18,17 +18,22 @@ import { SPACING } from '../style/tokens'
 
 const NO_MATCH_TITLE = 'No items match'
 
-function NoMatches() {
+const NoMatches = observer(function NoMatches() {
   const { search } = useStores()
+  const hasFilter = Boolean(search.station || search.groupId)
 
   return (
     <EmptyState
       title={NO_MATCH_TITLE}
-      message='Check the spelling, or try another station or group.'
+      message={
+        hasFilter
+          ? 'Check the spelling, or search without the filters.'
+          : 'Check the spelling, or type less of the name.'
+      }
       action={{ label: 'Clear filters', icon: 'filter-remove-outline', onPress: search.clearFilters }}
     />
   )
-}
+})
 
 const QueryField = observer(function QueryField() {
   const { search } = useStores()
@@ -49,6 +54,7 @@ const QueryField = observer(function QueryField() {
 })
 
 const LIST_HEADER = <SearchFilters />
+const EMPTY_STATE = <NoMatches />
 
 const SearchResults = observer(function SearchResults() {
   const { search } = useStores()
@@ -68,7 +74,7 @@ const SearchResults = observer(function SearchResults() {
       rows={rows}
       onShowAll={search.expandItemList}
       ListHeaderComponent={LIST_HEADER}
-      ListEmptyComponent={NoMatches}
+      ListEmptyComponent={EMPTY_STATE}
     />
   )
 })

@@ -52,7 +52,7 @@ export const TEXT_STYLES = {
 }
 
 /** A header does not scroll, so its text grows less than the content below it. */
-export const HEADER_MAX_FONT_SCALE = 1.4
+export const HEADER_MAX_FONT_SCALE = 1.3
 
 export const SPACING = { tight: 6, gap: 10, card: 12, screen: 16, section: 24 }
 export const RADII = { card: 12, control: 5 }

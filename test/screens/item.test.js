@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native'
 
 import { listRecipeRows } from '../support/queries'
-import { pressButton, pressByRole, renderApp } from '../support/renderApp'
+import { PHONE_WINDOW, pressButton, pressByRole, renderApp } from '../support/renderApp'
 
 const openItem = itemId => renderApp({ url: `starladle://item/${itemId}` })
 
@@ -9,6 +9,12 @@ test('the page shows the group and value', async () => {
   await openItem('chlorine')
 
   expect(screen.getByText('Minerals · 205 units')).toBeVisible()
+})
+
+test('large text shows the group and the value on separate lines', async () => {
+  await renderApp({ url: 'starladle://item/chlorine', window: { ...PHONE_WINDOW, fontScale: 3.1 } })
+
+  expect(screen.getByText('Minerals\n205 units', { normalizer: text => text })).toBeVisible()
 })
 
 test('an item name in the description opens that item', async () => {

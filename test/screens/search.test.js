@@ -60,6 +60,20 @@ test('"Clear filters" removes a query that matches nothing', async () => {
   expect(getSearchField()).toHaveDisplayValue('')
 })
 
+test('the no-match message mentions the filters while a chip is selected', async () => {
+  await pressButton('Cooking')
+
+  await enterQuery('stasis device')
+
+  expect(screen.getByText('Check the spelling, or search without the filters.')).toBeVisible()
+})
+
+test('the no-match message omits the filters while no chip is selected', async () => {
+  await enterQuery('zzqxzzqx')
+
+  expect(screen.getByText('Check the spelling, or type less of the name.')).toBeVisible()
+})
+
 test('an oversized query is kept and gets a message', async () => {
   const query = 'a'.repeat(100_000)
 

@@ -1,6 +1,7 @@
 import { View } from 'react-native'
 import { TouchableRipple } from 'react-native-paper'
 
+import { useLayout } from '../../context/LayoutContext'
 import { createStylesHook } from '../../style/createStylesHook'
 import { DISABLED_OPACITY, MIN_TOUCH_SIZE, RADII, SPACING } from '../../style/tokens'
 import { Icon } from './Icon'
@@ -10,10 +11,19 @@ const LABEL_COLORS = { primary: 'onPrimary', secondary: 'text', plain: 'primary'
 
 /**
  * `variant` is `primary`, `secondary` or `plain`. This uses Paper's ripple and not its Button, whose label is limited
- * to one line and is truncated at large text sizes.
+ * to one line and is truncated at large text sizes. At those sizes `icon` is omitted, so the label has the full width.
  */
-export function Button({ label, icon, variant = 'primary', disabled = false, style, ...rippleProps }) {
+export function Button({
+  label,
+  icon,
+  variant = 'primary',
+  disabled = false,
+  maxFontSizeMultiplier,
+  style,
+  ...rippleProps
+}) {
   const styles = useStyles()
+  const { isLargeText } = useLayout()
 
   return (
     <TouchableRipple
@@ -25,8 +35,13 @@ export function Button({ label, icon, variant = 'primary', disabled = false, sty
       {...rippleProps}
     >
       <View style={styles.content}>
-        {icon && <Icon name={icon} size={18} color={LABEL_COLORS[variant]} />}
-        <Text variant='labelBold' color={LABEL_COLORS[variant]} style={styles.label}>
+        {icon && !isLargeText && <Icon name={icon} size={18} color={LABEL_COLORS[variant]} />}
+        <Text
+          variant='labelBold'
+          color={LABEL_COLORS[variant]}
+          maxFontSizeMultiplier={maxFontSizeMultiplier}
+          style={styles.label}
+        >
           {label}
         </Text>
       </View>

@@ -1,19 +1,24 @@
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { SPACING } from '../../style/tokens'
 import { Button } from './Button'
 import { Mark } from './Mark'
 import { Heading, Text } from './Text'
 
+/** At font scale 1. */
+const TEXT_MAX_WIDTH = 420
+
 /** An empty, error or not-found state. `action` holds the props of its Button: `{ label, icon, onPress }`. */
 export function EmptyState({ title, message, action }) {
+  const textStyle = [styles.text, { maxWidth: TEXT_MAX_WIDTH * useWindowDimensions().fontScale }]
+
   return (
     <View style={styles.container}>
       <Mark width={144} />
-      <Heading variant='title' style={[styles.text, styles.title]}>
+      <Heading variant='title' style={[textStyle, styles.title]}>
         {title}
       </Heading>
-      <Text color='textSecondary' style={styles.text}>
+      <Text color='textSecondary' style={textStyle}>
         {message}
       </Text>
       <Button {...action} style={styles.button} />
@@ -29,7 +34,7 @@ const styles = StyleSheet.create({
     gap: SPACING.gap,
     paddingVertical: SPACING.section,
   },
-  text: { width: '100%', maxWidth: 420, textAlign: 'center' },
+  text: { width: '100%', textAlign: 'center' },
   title: { marginTop: SPACING.screen },
   button: { marginTop: SPACING.tight },
 })

@@ -14,7 +14,7 @@ function ErrorState({ onReset }) {
       <ScrollView contentContainerStyle={styles.content}>
         <EmptyState
           title='Something went wrong'
-          message='That screen could not be shown, but your pins and your plan are safe.'
+          message='That screen couldn’t be shown, but your pins and your plan are safe.'
           action={{ label: 'Back to Search', icon: 'magnify', onPress: onReset }}
         />
       </ScrollView>

@@ -1,5 +1,5 @@
 import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native'
-import { View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { useLayout } from '../../context/LayoutContext'
@@ -42,7 +42,8 @@ export function ScreenHeader({ title, leading, actions }) {
 }
 
 const useStyles = createStylesHook(colors => ({
-  filled: { backgroundColor: colors.surface },
+  // The border separates the header from the cards of the same colour that scroll under it.
+  filled: { borderBottomWidth: StyleSheet.hairlineWidth, borderColor: colors.divider, backgroundColor: colors.surface },
   row: {
     flexDirection: 'row',
     alignItems: 'center',

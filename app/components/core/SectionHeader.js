@@ -7,7 +7,7 @@ import { Heading, Text } from './Text'
 /** A section's heading, with an optional `icon` before it and a `caption` or `children` at the trailing edge. */
 export function SectionHeader({ title, langCode, icon, caption, children }) {
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, caption && styles.headerWithCaption]}>
       <View style={styles.titleRow}>
         {icon && <Icon name={icon} />}
         <Heading langCode={langCode} style={styles.title}>
@@ -34,6 +34,7 @@ const styles = StyleSheet.create({
     rowGap: SPACING.tight,
     paddingTop: SPACING.tight,
   },
+  headerWithCaption: { columnGap: SPACING.section },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.tight, maxWidth: '100%' },
   title: { flexShrink: 1 },
 })

@@ -6,6 +6,11 @@ import { FONTS, TEXT_STYLES } from '../../style/tokens'
 /** Titles start large, so they grow less than body text, as the system's own title styles do. */
 const MAX_FONT_SCALES = { display: 1.75, title: 2.2, heading: 2.5 }
 
+/** Returns the size at which `variant` is drawn under the system's `fontScale`. */
+export function getScaledFontSize(variant, fontScale) {
+  return TEXT_STYLES[variant].fontSize * Math.min(fontScale, MAX_FONT_SCALES[variant] ?? Infinity)
+}
+
 const CJK_LANG_CODES = ['ja', 'ko', 'zh-Hans', 'zh-Hant']
 
 /** Returns the system font for a language that `fontFamily` has no glyphs for. Only the serif face has Cyrillic. */

@@ -3,6 +3,7 @@ import { useEffect } from 'react'
 import { AccessibilityInfo, View } from 'react-native'
 import Animated from 'react-native-reanimated'
 
+import { useLayout } from '../../context/LayoutContext'
 import { useStores } from '../../context/StoreContext'
 import { useBottomInset, useTabBarOffset } from '../../hooks/useBottomInset'
 import { useKeyboardHeight } from '../../hooks/useKeyboardHeight'
@@ -16,12 +17,15 @@ const TOAST_DURATION_MS = 3000
 /** For a toast with an action to reach, or with more than `SHORT_MESSAGE_LENGTH` characters to read. */
 const LONG_TOAST_DURATION_MS = 6000
 const SHORT_MESSAGE_LENGTH = 50
+/** A toast covers the screen and does not scroll, so its text stops at the 200% that WCAG requires. */
+const MAX_FONT_SCALE = 2
 
 /** Shows and announces the current toast, above the tab bar or the keyboard. */
 export const ToastHost = observer(function ToastHost() {
   const styles = useStyles()
   const { current, dismiss } = useStores().toast
   const { entering, exiting } = useMotion()
+  const { isLargeText } = useLayout()
   const bottomInset = useBottomInset()
   const keyboardInset = useKeyboardHeight() + useTabBarOffset()
 
@@ -42,10 +46,21 @@ export const ToastHost = observer(function ToastHost() {
     <View style={[styles.container, { bottom: Math.max(bottomInset, keyboardInset) + SPACING.gap }]}>
       {current && (
         <Animated.View entering={entering} exiting={exiting} style={styles.toast}>
-          <Text variant='label' style={styles.message}>
+          <Text
+            variant='label'
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            style={[styles.message, isLargeText ? styles.wrapsAction : styles.besideAction]}
+          >
             {current.message}
           </Text>
-          {current.action && <Button variant='plain' label={current.action.label} onPress={runAction} />}
+          {current.action && (
+            <Button
+              variant='plain'
+              label={current.action.label}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              onPress={runAction}
+            />
+          )}
         </Animated.View>
       )}
     </View>
@@ -64,12 +79,15 @@ const useStyles = createStylesHook(colors => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
+    justifyContent: 'flex-end',
     width: '100%',
+    paddingVertical: SPACING.tight,
     maxWidth: FLOATING_MAX_WIDTH,
     borderRadius: RADII.card,
     backgroundColor: colors.surfaceElevated,
     boxShadow: FLOATING_SHADOW,
   },
-  message: { maxWidth: '100%', padding: SPACING.screen },
+  message: { paddingHorizontal: SPACING.screen, paddingVertical: SPACING.gap },
+  besideAction: { flex: 1 },
+  wrapsAction: { flexGrow: 1, maxWidth: '100%' },
 }))

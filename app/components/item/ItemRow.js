@@ -11,7 +11,7 @@ import { SPACING } from '../../style/tokens'
 import { StretchedCard } from '../core/Card'
 import { FALLBACK_DESCRIPTION } from '../core/FallbackLabel'
 import { Icon } from '../core/Icon'
-import { Text } from '../core/Text'
+import { ItemCaption } from './ItemCaption'
 import { ItemName } from './ItemName'
 import { ItemTile, TILE_SIZES } from './ItemTile'
 
@@ -22,7 +22,8 @@ export const ItemRow = observer(function ItemRow({ itemId, trailingIcon = 'chevr
   const openPage = useOpenPage()
   const isSelected = useIsPageSelected('Item', { itemId })
   const { name, langCode, isFallback } = useItemName(itemId)
-  const caption = formatGroupAndValue(catalog, catalog.itemsById.get(itemId), settings.nameLang)
+  const item = catalog.itemsById.get(itemId)
+  const caption = formatGroupAndValue(catalog, item, settings.nameLang)
 
   return (
     <StretchedCard
@@ -36,9 +37,7 @@ export const ItemRow = observer(function ItemRow({ itemId, trailingIcon = 'chevr
       <ItemTile itemId={itemId} size={TILE_SIZES.row} />
       <View style={!isLargeText && styles.text}>
         <ItemName itemId={itemId} variant='heading' />
-        <Text variant='caption' color='textSecondary' langCode={settings.nameLang}>
-          {caption}
-        </Text>
+        <ItemCaption item={item} variant='caption' />
       </View>
       <Icon name={trailingIcon} style={isLargeText && styles.cornerIcon} />
     </StretchedCard>

@@ -18,6 +18,9 @@ import { Text } from '../core/Text'
 import { ItemName } from '../item/ItemName'
 import { AnyOfTile, ItemTile, TILE_SIZES } from '../item/ItemTile'
 
+/** A name moves below a quantity that leaves it less width than this. */
+const NAME_MIN_WIDTH = 135
+
 function PanelLine({ tile, quantity, trailingIcon, children, ...touchableProps }) {
   const styles = useStyles()
   const { isLargeText } = useLayout()
@@ -26,12 +29,14 @@ function PanelLine({ tile, quantity, trailingIcon, children, ...touchableProps }
     <StretchedTouchable contentStyle={styles.line} {...touchableProps}>
       <View style={styles.lineContent}>
         {tile}
-        {quantity && (
-          <Text variant='bodyBold' style={isLargeText && styles.shrink}>
-            {quantity}
-          </Text>
-        )}
-        <View style={styles.fill}>{!isLargeText && children}</View>
+        <View style={styles.lineText}>
+          {quantity && (
+            <Text variant='bodyBold' style={styles.quantity}>
+              {quantity}
+            </Text>
+          )}
+          {!isLargeText && <View style={styles.name}>{children}</View>}
+        </View>
         <Icon name={trailingIcon} />
       </View>
       {isLargeText && children}
@@ -59,71 +64,73 @@ const ItemLine = observer(function ItemLine({ itemId, quantity, tileSize }) {
 })
 
 export function ItemIngredientRow({ itemId, quantity }) {
-  const styles = useStyles()
-
-  return (
-    <View style={styles.panel}>
-      <ItemLine itemId={itemId} quantity={quantity} tileSize={TILE_SIZES.medium} />
-    </View>
-  )
+  return <ItemLine itemId={itemId} quantity={quantity} tileSize={TILE_SIZES.medium} />
 }
 
 export const AnyOfIngredientRow = observer(function AnyOfIngredientRow({ ingredient, quantity, isExpanded, onPress }) {
-  const styles = useStyles()
   const { catalog, settings } = useStores()
   const title = `Any of: ${formatCount(ingredient.options.length, 'option')}`
   const label = getIngredientLabel(catalog, ingredient, settings.nameLang)
 
   return (
-    <View style={styles.panel}>
-      <PanelLine
-        aria-label={`${quantity} ${title}, ${label}`}
-        aria-expanded={isExpanded}
-        tile={<AnyOfTile size={TILE_SIZES.medium} />}
-        quantity={quantity}
-        trailingIcon={isExpanded ? 'chevron-up' : 'chevron-down'}
-        onPress={onPress}
-      >
-        <Text variant='bodyBold'>{title}</Text>
-        <Text variant='caption' color='textSecondary' langCode={settings.nameLang}>
-          {label}
-        </Text>
-      </PanelLine>
-    </View>
+    <PanelLine
+      aria-label={`${quantity} ${title}, ${label}`}
+      aria-expanded={isExpanded}
+      tile={<AnyOfTile size={TILE_SIZES.medium} />}
+      quantity={quantity}
+      trailingIcon={isExpanded ? 'chevron-up' : 'chevron-down'}
+      onPress={onPress}
+    >
+      <Text variant='bodyBold'>{title}</Text>
+      <Text variant='caption' color='textSecondary' langCode={settings.nameLang}>
+        {label}
+      </Text>
+    </PanelLine>
   )
 })
 
 export const OptionRow = memo(function OptionRow({ itemId, isFirst, isLast }) {
   const styles = useStyles()
   const { entering } = useMotion()
+  const { isLargeText } = useLayout()
 
   return (
-    <View style={styles.panel}>
-      <View style={[styles.option, isFirst && styles.firstOption, isLast && styles.lastOption]}>
-        <Animated.View entering={entering}>
-          <ItemLine itemId={itemId} tileSize={TILE_SIZES.small} />
-        </Animated.View>
-      </View>
+    <View
+      style={[
+        styles.option,
+        isLargeText && styles.wideOption,
+        isFirst && styles.firstOption,
+        isLast && styles.lastOption,
+      ]}
+    >
+      <Animated.View entering={entering}>
+        <ItemLine itemId={itemId} tileSize={TILE_SIZES.small} />
+      </Animated.View>
     </View>
   )
 })
 
-/** The rounded `top` or `bottom` end of the panel that the rows form. */
-export function PanelEdge({ side }) {
+/** The background of one list row. Consecutive rows form one card, which the first and the last round off. */
+export function PanelRow({ isFirst, isLast, children }) {
   const styles = useStyles()
-  return <View style={[styles.edge, side === 'top' ? styles.topEdge : styles.bottomEdge]} />
+  return <View style={[styles.panel, isFirst && styles.panelTop, isLast && styles.panelBottom]}>{children}</View>
 }
 
 const useStyles = createStylesHook(colors => ({
   panel: { paddingHorizontal: SPACING.card, backgroundColor: colors.surface },
-  edge: { height: RADII.card, backgroundColor: colors.surface },
-  topEdge: { marginBottom: -SPACING.tight, borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card },
-  bottomEdge: { marginTop: -SPACING.tight, borderBottomLeftRadius: RADII.card, borderBottomRightRadius: RADII.card },
+  panelTop: { paddingTop: SPACING.tight, borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card },
+  panelBottom: {
+    paddingBottom: SPACING.tight,
+    borderBottomLeftRadius: RADII.card,
+    borderBottomRightRadius: RADII.card,
+  },
   line: { justifyContent: 'center', paddingVertical: 8 },
   lineContent: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gap },
-  fill: { flex: 1 },
-  shrink: { flexShrink: 1 },
+  lineText: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.gap },
+  quantity: { flexShrink: 1 },
+  name: { flexGrow: 1, flexBasis: NAME_MIN_WIDTH },
   option: { paddingHorizontal: SPACING.gap, backgroundColor: colors.background },
+  wideOption: { marginHorizontal: -SPACING.tight, paddingHorizontal: SPACING.tight },
   firstOption: { borderTopLeftRadius: RADII.control, borderTopRightRadius: RADII.control },
   lastOption: {
     marginBottom: SPACING.tight,

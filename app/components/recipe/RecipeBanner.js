@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native'
 
+import { useLayout } from '../../context/LayoutContext'
 import { getEquipmentLabel, MAX_REFINER_SIZE } from '../../domain/catalog/stations'
 import { formatNumber } from '../../domain/text/format'
 import { SPACING } from '../../style/tokens'
@@ -15,10 +16,12 @@ function describeEquipment(recipe) {
 }
 
 export function RecipeBanner({ recipe, batchCount }) {
+  const { isLargeText } = useLayout()
+
   return (
     <ItemBanner itemId={recipe.output.itemId} quantity={formatNumber(recipe.output.qty * batchCount)}>
       <View style={styles.equipment}>
-        <Icon name={STATION_ICONS[recipe.station]} size={16} />
+        {!isLargeText && <Icon name={STATION_ICONS[recipe.station]} size={16} />}
         <Text color='textSecondary' style={styles.equipmentText}>
           {describeEquipment(recipe)}
         </Text>

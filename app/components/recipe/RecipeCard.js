@@ -25,12 +25,29 @@ function PinnedLabel() {
   )
 }
 
-function RecipeInput({ input, nameLang, tileSize }) {
+function InputTile({ input, size }) {
+  return input.itemId ? <ItemTile itemId={input.itemId} size={size} /> : <AnyOfTile size={size} />
+}
+
+function RecipeInput({ input, nameLang }) {
   return (
     <View style={styles.input}>
-      {input.itemId ? <ItemTile itemId={input.itemId} size={tileSize} /> : <AnyOfTile size={tileSize} />}
+      <InputTile input={input} size={TILE_SIZES.inline} />
       <Text variant='label' langCode={nameLang} style={styles.inputText}>
         <Text variant='labelBold'>{input.quantity}</Text> {input.label}
+      </Text>
+    </View>
+  )
+}
+
+/** A label that does not fit beside the tile and the quantity moves below them, where it has the card's full width. */
+function LargeRecipeInput({ input, nameLang }) {
+  return (
+    <View style={[styles.input, styles.largeInput]}>
+      <InputTile input={input} size={TILE_SIZES.medium} />
+      <Text variant='labelBold'>{input.quantity}</Text>
+      <Text variant='label' langCode={nameLang} style={styles.inputText}>
+        {input.label}
       </Text>
     </View>
   )
@@ -59,6 +76,7 @@ export const RecipeCard = observer(function RecipeCard({
   const batchText = batchCount > 1 && formatCount(batchCount, 'batch', 'batches')
   const outputTile = <ItemTile itemId={recipe.output.itemId} size={TILE_SIZES.row} />
   const pinnedLabel = isPinned && <PinnedLabel />
+  const Input = isLargeText ? LargeRecipeInput : RecipeInput
 
   return (
     <StretchedCard
@@ -87,12 +105,7 @@ export const RecipeCard = observer(function RecipeCard({
         </View>
         <View style={styles.inputs}>
           {summary.inputs.map((input, index) => (
-            <RecipeInput
-              key={index}
-              input={input}
-              nameLang={settings.nameLang}
-              tileSize={isLargeText ? TILE_SIZES.medium : TILE_SIZES.inline}
-            />
+            <Input key={index} input={input} nameLang={settings.nameLang} />
           ))}
         </View>
         <Text variant='caption' color='textSecondary'>
@@ -117,5 +130,6 @@ const styles = StyleSheet.create({
   pinnedLabel: { flexDirection: 'row', alignItems: 'center', gap: 2, paddingTop: 2 },
   inputs: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.card, rowGap: 5 },
   input: { flexDirection: 'row', alignItems: 'center', gap: SPACING.tight, maxWidth: '100%' },
+  largeInput: { flexWrap: 'wrap', width: '100%', columnGap: SPACING.gap, rowGap: 0 },
   inputText: { flexShrink: 1, minWidth: 0 },
 })
