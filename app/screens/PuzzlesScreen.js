@@ -7,8 +7,10 @@ import { Chip, ChipRow } from '../components/core/Chip'
 import { ScrollScreen } from '../components/core/Screen'
 import { PuzzleCard } from '../components/puzzles/PuzzleCard'
 import { PuzzleFeedback } from '../components/puzzles/PuzzleFeedback'
+import { PuzzleLayout } from '../components/puzzles/PuzzleLayout'
 import { PuzzleOptions } from '../components/puzzles/PuzzleOptions'
 import { Streak } from '../components/puzzles/Streak'
+import { useLayout } from '../context/LayoutContext'
 import { useStores } from '../context/StoreContext'
 import { useOpenPage } from '../hooks/useOpenPage'
 import { SPACING } from '../style/tokens'
@@ -25,9 +27,13 @@ export const PuzzlesScreen = observer(function PuzzlesScreen() {
   const openPage = useOpenPage()
   const scrollRef = useRef(null)
   const animated = !useReducedMotion()
+  const { hasRail, isSplit, isLargeText } = useLayout()
+  // A phone in landscape has too little height for the options below the puzzle.
+  const isSideBySide = hasRail && !isSplit && !isLargeText
 
-  // On a small screen or with large text, the feedback appears below the visible area.
+  // In one column, on a small screen or with large text, the feedback appears below the visible area.
   function scrollToFeedback(event) {
+    if (isSideBySide) return
     scrollRef.current?.scrollTo({ y: event.nativeEvent.layout.y - SPACING.screen, animated })
   }
 
@@ -43,23 +49,24 @@ export const PuzzlesScreen = observer(function PuzzlesScreen() {
           <Chip key={label} label={label} isSelected={kind === selectedKind} onPress={() => selectKind(kind)} />
         ))}
       </ChipRow>
-      <PuzzleCard puzzle={puzzle} isAnswered={isAnswered} />
-      <PuzzleOptions />
-      {isAnswered && (
-        <PuzzleFeedback isCorrect={isCorrect} explanation={puzzle.explanation} onLayout={scrollToFeedback} />
-      )}
-      <Button
-        variant={isAnswered ? 'primary' : 'secondary'}
-        label='New puzzle'
-        icon='refresh'
-        onPress={showNewPuzzle}
-      />
-      <Button
-        variant='secondary'
-        label='Solve a code from your game'
-        icon='key-variant'
-        onPress={() => openPage('Solver')}
-      />
+      <PuzzleLayout isSideBySide={isSideBySide} card={<PuzzleCard puzzle={puzzle} isAnswered={isAnswered} />}>
+        <PuzzleOptions />
+        {isAnswered && (
+          <PuzzleFeedback isCorrect={isCorrect} explanation={puzzle.explanation} onLayout={scrollToFeedback} />
+        )}
+        <Button
+          variant={isAnswered ? 'primary' : 'secondary'}
+          label='New puzzle'
+          icon='refresh'
+          onPress={showNewPuzzle}
+        />
+        <Button
+          variant='secondary'
+          label='Solve a code from your game'
+          icon='key-variant'
+          onPress={() => openPage('Solver')}
+        />
+      </PuzzleLayout>
     </ScrollScreen>
   )
 })

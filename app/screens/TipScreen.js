@@ -26,7 +26,7 @@ const BANNERS_BY_PURCHASE_STATE = {
 }
 const UNAVAILABLE = {
   title: 'Can’t reach the store',
-  message: 'Tips need a connection and a store account. Everything else in Starladle works without them.',
+  message: 'Tips need a connection and a store account.',
 }
 
 export const TipScreen = observer(function TipScreen() {

@@ -3,7 +3,15 @@ import { AccessibilityInfo } from 'react-native'
 
 import { generatePuzzle } from '../../app/domain/puzzles/generatePuzzle'
 import { playHaptic } from '../../app/haptics'
-import { advanceTime, openMorePage, pressButton, renderApp, setWindow, TABLET_WINDOW } from '../support/renderApp'
+import {
+  advanceTime,
+  openMorePage,
+  PHONE_WINDOW,
+  pressButton,
+  renderApp,
+  setWindow,
+  TABLET_WINDOW,
+} from '../support/renderApp'
 
 jest.mock('../../app/haptics')
 jest.mock('../../app/domain/puzzles/generatePuzzle')
@@ -79,11 +87,14 @@ test.each([
   expect(screen.getByRole('heading', { name: expectedQuestion })).toBeVisible()
 })
 
-test('a layout change keeps the answered puzzle', async () => {
+test.each([
+  ['a tablet', TABLET_WINDOW],
+  ['landscape', { ...PHONE_WINDOW, width: 844, height: 390 }],
+])('a layout change to %s keeps the answered puzzle', async (description, window) => {
   await openPuzzle()
   await pressButton('324')
 
-  setWindow(TABLET_WINDOW)
+  setWindow(window)
   await advanceTime()
 
   expect(screen.getByRole('img', { name: 'Code: 4, 12, 36, 108, 324' })).toBeVisible()

@@ -36,6 +36,12 @@ test.each([
   expect(screen.getByText(expectedText)).toBeVisible()
 })
 
+test('an error replaces the instructions', async () => {
+  await enterText(FIELD_LABEL, '1 2 six')
+
+  expect(screen.queryByText(/The answer appears as you type/)).toBeNull()
+})
+
 test('keeps 100,000 characters and asks for a shorter code', async () => {
   await enterText(FIELD_LABEL, '1 '.repeat(50_000))
 

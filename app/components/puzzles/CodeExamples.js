@@ -1,17 +1,18 @@
+import { useLayout } from '../../context/LayoutContext'
 import { MenuList, MenuRow } from '../core/MenuList'
 import { SectionHeader } from '../core/SectionHeader'
-import { Text } from '../core/Text'
 import { OBSERVATORY, TOWER } from './CodeSource'
 
 const EXAMPLES = [
-  { ...TOWER, codeText: '1 - 2 - 6 - 24 - 120' },
-  { ...OBSERVATORY, codeText: '9780 - 7809 - 8097' },
+  { ...TOWER, codeText: '1, 2, 6, 24, 120' },
+  { ...OBSERVATORY, codeText: '9780, 7809, 8097' },
 ]
 
 export function CodeExamples({ onSelect }) {
+  const { isLargeText } = useLayout()
+
   return (
     <>
-      <Text color='textSecondary'>Type the numbers on the terminal, in order. The answer appears as you type.</Text>
       <SectionHeader title='Try an example' />
       <MenuList>
         {EXAMPLES.map(({ icon, title, codeText }) => (
@@ -20,7 +21,7 @@ export function CodeExamples({ onSelect }) {
             icon={icon}
             title={codeText}
             description={title}
-            trailingIcon='arrow-top-left'
+            trailingIcon={isLargeText ? null : 'arrow-top-left'}
             onPress={() => onSelect(codeText)}
           />
         ))}

@@ -10,7 +10,9 @@ import { TermTiles } from './TermTiles'
 
 /** A longer answer would wrap on a small phone at the enlarged size. */
 const MAX_ENLARGED_ANSWER_LENGTH = 6
-const ANSWER_MAX_FONT_SCALE = 1.4
+const PROMINENT_MAX_FONT_SCALE = 1.4
+/** Keeps an alternative answer larger than its explanation at the largest text size. */
+const ALTERNATIVE_MAX_FONT_SCALE = 2
 
 function Solution({ caption, solution, isProminent, children }) {
   const { answer, notation, explanation } = solution
@@ -24,7 +26,7 @@ function Solution({ caption, solution, isProminent, children }) {
         aria-label={`${caption}: ${getSpokenTerm(answer, notation)}`}
         variant='display'
         color={isProminent ? 'primary' : 'text'}
-        maxFontSizeMultiplier={ANSWER_MAX_FONT_SCALE}
+        maxFontSizeMultiplier={isProminent ? PROMINENT_MAX_FONT_SCALE : ALTERNATIVE_MAX_FONT_SCALE}
         style={[styles.centered, isProminent && answer.length <= MAX_ENLARGED_ANSWER_LENGTH && styles.enlarged]}
       >
         {answer}

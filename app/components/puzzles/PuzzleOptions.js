@@ -25,7 +25,7 @@ function Option({ term, notation, outcome, disabled, onPress }) {
       style={[
         styles.option,
         notation === 'number' ? styles.numberOption : styles.codeOption,
-        isLargeText && styles.largeGap,
+        isLargeText && styles.largeOption,
         outcome && styles[outcome.color],
       ]}
     >
@@ -90,7 +90,7 @@ const useStyles = createStylesHook(colors => ({
   numberOption: { flexBasis: '40%' },
   // The codes of a puzzle have the same symbols and so the same width. They form one column when two do not fit.
   codeOption: { minWidth: '40%' },
-  largeGap: { gap: SPACING.screen },
+  largeOption: { gap: SPACING.screen, maxWidth: '100%', paddingHorizontal: SPACING.card },
   success: { borderColor: colors.success },
   error: { borderColor: colors.error },
   badge: { position: 'absolute', top: -9, right: -7, borderRadius: 16, backgroundColor: colors.background },

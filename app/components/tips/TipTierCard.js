@@ -1,4 +1,4 @@
-import { ActivityIndicator, View } from 'react-native'
+import { ActivityIndicator, StyleSheet, View } from 'react-native'
 
 import { useLayout } from '../../context/LayoutContext'
 import { useColors } from '../../context/ThemeContext'
@@ -33,12 +33,16 @@ export function TipTierCard({ tier, statusText, isBusy, disabled, onPress }) {
         </Text>
       </View>
       <View aria-hidden style={[styles.price, !isBusy && styles.filledPrice]}>
-        {isBusy ? (
-          <ActivityIndicator color={colors.primary} />
-        ) : (
-          <Text variant='labelBold' color='onPrimary'>
-            {tier.displayPrice}
-          </Text>
+        {/* The blank line keeps the height of the card at every text size. */}
+        <Text variant='labelBold' color='onPrimary'>
+          {isBusy ? ' ' : tier.displayPrice}
+        </Text>
+        {isBusy && (
+          <ActivityIndicator
+            size={isLargeText ? 'large' : 'small'}
+            color={colors.primary}
+            style={StyleSheet.absoluteFill}
+          />
         )}
       </View>
     </Card>

@@ -10,7 +10,7 @@ function describeUnsolvedCode(termCount) {
   if (termCount === MIN_TERM_COUNT) {
     return { title: 'No rule fits yet', message: 'Add the next number, or check these against the terminal.' }
   }
-  return { title: 'No rule fits', message: 'Check each number against the terminal, and that none is left out.' }
+  return { title: 'No rule fits', message: 'Check the terminal for a number you missed or mistyped.' }
 }
 
 /** Returns `{ title, message, announcement }` for the solver's result. `message` is null for a single answer. */
@@ -28,6 +28,6 @@ export function describeCodeResult(terms, solutions) {
     }
   }
   const answers = solutions.map(solution => solution.answer)
-  const message = `It could be ${formatList(answers, 'or')}. Add another number, or pick the one your game offers.`
+  const message = `It could be ${formatList(answers, 'or')}. Pick the one your game offers, or type another number.`
   return { title: 'Most likely', message, announcement: message }
 }

@@ -9,7 +9,7 @@ function describeAddition(operand) {
 }
 
 function describeConstantStep(operator, operand) {
-  if (operator === MULTIPLY) return `Each number is ${operand} times the one before it.`
+  if (operator === MULTIPLY) return `Each number is ${operand === 2 ? 'twice' : `${operand} times`} the one before it.`
   if (operator === DIVIDE) return `Each number is the one before it divided by ${operand}.`
   if (operand === 0) return 'Every number is the same.'
   return `Each number is ${Math.abs(operand)} ${operand < 0 ? 'less' : 'more'} than the one before it.`
@@ -40,7 +40,7 @@ export function createAlternatingRule(firstStep, secondStep) {
 
 export function createMultiplyAddRule(multiplier, addend) {
   return {
-    description: `Each time, multiply by ${multiplier} and then ${describeAddition(addend)}.`,
+    description: `Each time, multiply by ${multiplier}, then ${describeAddition(addend)}.`,
     getOperations: () => [
       { operator: MULTIPLY, operand: multiplier },
       { operator: ADD, operand: addend },

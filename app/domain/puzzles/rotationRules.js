@@ -16,9 +16,10 @@ export function rotateTerm({ shift }, term, notation) {
 
 /** Returns the description of `rule` and, on a second line, its effect on `term`. */
 export function explainRotation(rule, term, notation) {
-  const quoteTerm = text => (notation === 'digit' ? text : `“${text}”`)
   const description = `Each time, the ${rule.source} ${notation} moves to the ${rule.destination}.`
-  return `${description}\n${quoteTerm(term)} becomes ${quoteTerm(rotateTerm(rule, term, notation))}.`
+  const nextTerm = rotateTerm(rule, term, notation)
+  const effect = notation === 'digit' ? `${term} becomes ${nextTerm}.` : `The next row is “${nextTerm}”.`
+  return `${description}\n${effect}`
 }
 
 /** Returns the rules that produce all of `terms`. */
