@@ -2,7 +2,15 @@ import { screen } from '@testing-library/react-native'
 import { Share } from 'react-native'
 
 import { FULL_SWIPE, swipeRecipe } from '../support/gestures'
-import { enterText, openTab, pressButton, pressByRole, renderApp, TABLET_WINDOW } from '../support/renderApp'
+import {
+  enterText,
+  openTab,
+  PHONE_WINDOW,
+  pressButton,
+  pressByRole,
+  renderApp,
+  TABLET_WINDOW,
+} from '../support/renderApp'
 
 async function renderPlan(linkPath, options) {
   await renderApp({ url: `starladle://${linkPath}`, ...options })
@@ -79,6 +87,25 @@ describe('views', () => {
     expect(screen.getByRole('button', { name })).toBeVisible()
   })
 
+  test('a plan without steps says that it only needs gathering', async () => {
+    await renderPlan('item/copper')
+
+    await pressByRole('radio', 'Steps')
+
+    expect(screen.getByText('Nothing to make: this plan only needs gathering.')).toBeVisible()
+  })
+
+  test('a plan without steps or materials says that everything is held', async () => {
+    await renderPlan('item/warp-cell')
+    await pressButton('Warp Cell, change target')
+    await enterText('Amount you have', '1')
+    await pressButton('Close')
+
+    await pressByRole('radio', 'Steps')
+
+    expect(screen.getByText('Nothing to make: you already have everything.')).toBeVisible()
+  })
+
   test('a full swipe on a step pins its recipe', async () => {
     await renderPlan('recipe/refiner-124')
     await pressByRole('radio', 'Steps')
@@ -86,6 +113,14 @@ describe('views', () => {
     await swipeRecipe('refiner-124', FULL_SWIPE)
 
     expect(screen.getByRole('button', { name: /^Chlorine ×5 from .*, Pinned$/ })).toBeVisible()
+  })
+
+  test('a tree row names its parent when the window has no room for an indent', async () => {
+    await renderPlan('item/heart-of-the-sun', { window: { ...PHONE_WINDOW, width: 320, fontScale: 1.25 } })
+
+    await pressByRole('radio', 'Tree')
+
+    expect(screen.getByText('Crafting · for Heart of the Sun', { includeHiddenElements: true })).toBeOnTheScreen()
   })
 
   test('a tree row opens its Item Page', async () => {

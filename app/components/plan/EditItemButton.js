@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native'
 
 import { useLayout } from '../../context/LayoutContext'
 import { useItemName } from '../../hooks/useItemName'
-import { SPACING } from '../../style/tokens'
 import { IconButton } from '../core/IconButton'
 
 /** The trailing button of a row. At large text sizes it moves to the corner, so the name keeps the full width. */
@@ -25,5 +24,5 @@ export const EditItemButton = observer(function EditItemButton({ itemId, onEdit 
 
 const styles = StyleSheet.create({
   centered: { alignSelf: 'center' },
-  corner: { position: 'absolute', top: SPACING.tight, right: 0 },
+  corner: { position: 'absolute', top: 0, right: 0 },
 })

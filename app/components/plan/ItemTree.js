@@ -16,19 +16,23 @@ import { ItemTile, TILE_SIZES } from '../item/ItemTile'
 import { useLinkStyles } from '../item/LinkedText'
 import { StackLabel } from './StackLabel'
 
+const MIN_LEVEL_INDENT = 3
 const MAX_LEVEL_INDENT = 22
 const MAX_TOTAL_INDENT = 88
-const LARGE_TEXT_TOTAL_INDENT = 40
-/** The window width that the padding, the tile, a long name and a trailing button need. */
-const MIN_CONTENT_WIDTH = 264
+/** The width of a long word of a name, at font scale 1. */
+const MIN_NAME_WIDTH = 138
+/** The padding of the screen and the card. */
+const STACKED_RESERVED_WIDTH = 52
+/** The padding, the tile and a trailing button. */
+const INLINE_RESERVED_WIDTH = 126
 
-/** Returns the indent of one level. It shrinks in a deep tree, so the deepest row keeps room for its name. */
+/** Returns the indent of one level, which leaves the deepest row room for its name. It is 0 if there is no room. */
 function useLevelIndent(maxDepth) {
-  const { width } = useWindowDimensions()
-  const totalIndent = useLayout().isLargeText
-    ? LARGE_TEXT_TOTAL_INDENT
-    : Math.min(width - MIN_CONTENT_WIDTH, MAX_TOTAL_INDENT)
-  return Math.min(totalIndent / maxDepth, MAX_LEVEL_INDENT)
+  const { width, fontScale } = useWindowDimensions()
+  const reservedWidth = useLayout().isLargeText ? STACKED_RESERVED_WIDTH : INLINE_RESERVED_WIDTH
+  const totalIndent = Math.min(width - reservedWidth - MIN_NAME_WIDTH * fontScale, MAX_TOTAL_INDENT)
+  const levelIndent = Math.min(totalIndent / maxDepth, MAX_LEVEL_INDENT)
+  return levelIndent < MIN_LEVEL_INDENT ? 0 : levelIndent
 }
 
 /** One `entry` of `flattenTree`, which opens the Item Page. `caption` and the `trailing` control are optional. */
@@ -44,12 +48,13 @@ export const ItemTreeRow = observer(function ItemTreeRow({ entry, caption, trail
   const { name, langCode } = useItemName(itemId)
   const quantity = formatNumber(node.qty)
   const parentText = parentId && `for ${getItemName(catalog, parentId, settings.nameLang)}`
-  // At large text sizes the indent is small and the parent row is often off screen.
-  const visibleCaption = [caption, isLargeText && parentText].filter(Boolean).join(' · ')
+  const isIndented = levelIndent > 0
+  // At large text sizes the parent row is often off screen.
+  const visibleCaption = [caption, (isLargeText || !isIndented) && parentText].filter(Boolean).join(' · ')
 
   return (
     <View style={styles.row}>
-      {Array.from({ length: depth }, (_, level) => (
+      {Array.from({ length: isIndented ? depth : 0 }, (_, level) => (
         <View key={level} style={[styles.guideLine, { width: levelIndent * 0.6, marginRight: levelIndent * 0.4 }]} />
       ))}
       <StretchedTouchable

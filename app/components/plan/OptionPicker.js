@@ -73,7 +73,7 @@ export const OptionPicker = observer(function OptionPicker({ optionIds, selected
         ListEmptyComponent={
           <EmptyState
             title='No options match'
-            message='This recipe takes nothing by that name.'
+            message='Nothing by that name can replace this ingredient.'
             action={{ label: 'Show all options', onPress: () => setQuery('') }}
           />
         }

@@ -28,9 +28,9 @@ const HeldQuantityCard = observer(function HeldQuantityCard({ itemId }) {
   return (
     <Card style={styles.heldCard}>
       <View style={styles.heldText}>
-        <Text variant='bodyBold'>Already have</Text>
+        <Text variant='bodyBold'>You have</Text>
         <Text variant='caption' color='textSecondary'>
-          of {formatNumber(requiredQty)} needed
+          Plan needs {formatNumber(requiredQty)}
         </Text>
       </View>
       <Stepper

@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react-lite'
-import { useCallback, useDeferredValue, useRef } from 'react'
+import { useCallback, useRef } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { useStores } from '../../context/StoreContext'
@@ -15,6 +15,7 @@ import { PlanActions, TargetListToggle, ViewControl } from './PlanControls'
 import { MaterialRow, StackRow } from './StackRows'
 import { StepRow } from './StepRow'
 import { TargetRow } from './TargetRow'
+import { useNextFrameValue } from './useNextFrameValue'
 
 const PANEL_ROW_TYPES = ['material', 'stack', 'node']
 const LIST_FOOTER = <PlanActions />
@@ -54,8 +55,8 @@ function renderRowContent(row, onEdit) {
 /** The targets and the selected view as one virtualised list. `onEdit(itemId)` must keep its identity. */
 export const PlanList = observer(function PlanList({ onEdit }) {
   const listRef = useRef(null)
-  // Each control reads the store and is drawn first. The rows follow in an interruptible render.
-  const rows = useDeferredValue(useStores().plan.rows)
+  // Each control reads the store and is drawn first. The rows follow in the next frame.
+  const rows = useNextFrameValue(useStores().plan.rows)
 
   const renderRow = useCallback(
     ({ item: row }) =>

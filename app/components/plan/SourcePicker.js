@@ -2,6 +2,7 @@ import { observer } from 'mobx-react-lite'
 import { Fragment, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
+import { useLayout } from '../../context/LayoutContext'
 import { useStores } from '../../context/StoreContext'
 import { getItemName } from '../../domain/catalog/itemNames'
 import { sortByKeys } from '../../domain/collections'
@@ -18,13 +19,17 @@ import { getRadioIcon } from './radioIcon'
 
 const TITLE = 'How to get it'
 
-/** One row for each input of `production` that has several options. Renders nothing if there is none. */
+/**
+ * One row for each input of `production` that has several options. Renders nothing if there is none. At large text
+ * sizes it has no indent or chevron, so the name keeps the full width.
+ */
 const AnyOfMenu = observer(function AnyOfMenu({ production, optionIdsByInput, onSelectInput }) {
   const { catalog, settings } = useStores()
+  const { isLargeText } = useLayout()
   if (optionIdsByInput.every(optionIds => optionIds.length === 1)) return null
 
   return (
-    <View style={styles.menu}>
+    <View style={!isLargeText && styles.menu}>
       <MenuList>
         {optionIdsByInput.map(
           (optionIds, inputIndex) =>
@@ -32,6 +37,7 @@ const AnyOfMenu = observer(function AnyOfMenu({ production, optionIdsByInput, on
               <MenuRow
                 key={inputIndex}
                 icon='swap-horizontal'
+                trailingIcon={isLargeText ? null : 'chevron-right'}
                 title={getItemName(catalog, production.inputs[inputIndex].itemId, settings.nameLang)}
                 langCode={settings.nameLang}
                 description={`Swap: ${formatCount(optionIds.length, 'option')}`}

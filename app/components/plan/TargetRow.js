@@ -34,10 +34,10 @@ export const TargetRow = observer(function TargetRow({ itemId, onEdit }) {
   const { name, langCode } = useItemName(itemId)
   const target = plan.findTarget(itemId)
 
-  // The list's rows are deferred, so the row of a removed target renders once more.
+  // The list's rows are one frame late, so the row of a removed target renders once more.
   if (!target) return null
   return (
-    <Card style={[styles.card, !isLargeText && styles.row]}>
+    <Card style={[styles.card, isLargeText ? styles.stacked : styles.row]}>
       <StretchedTouchable
         aria-label={`${name}, change target`}
         accessibilityLanguage={langCode}
@@ -63,11 +63,11 @@ export const TargetRow = observer(function TargetRow({ itemId, onEdit }) {
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.tight, paddingVertical: SPACING.tight },
+  stacked: { paddingBottom: SPACING.card },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'flex-start',
-    rowGap: 2,
     paddingLeft: SPACING.gap + NAME_OFFSET,
     paddingRight: MIN_TOUCH_SIZE,
   },

@@ -46,7 +46,10 @@ export function buildGatherRows(plan) {
 }
 
 export function buildStepRows(catalog, plan) {
-  if (plan.steps.length === 0) return [createNoteRow('Nothing to make: you gather or already have everything.')]
+  if (plan.steps.length === 0) {
+    const reason = plan.materials.length > 0 ? 'this plan only needs gathering' : 'you already have everything'
+    return [createNoteRow(`Nothing to make: ${reason}.`)]
+  }
   return [
     createNoteRow(formatStepTotals(catalog, plan.steps)),
     ...describeSteps(plan).map(step => ({ type: 'step', key: `step:${step.number}`, step })),

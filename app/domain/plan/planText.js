@@ -7,6 +7,9 @@ import { ItemCounter } from './ItemCounter'
 import { isChecked } from './planState'
 import { getResolvedRecipe } from './production'
 
+const NO_BREAK_SPACE = '\u00a0'
+const SPACE_BEFORE_UNIT_PATTERN = / (?=[a-z])/g
+
 /** Returns `{ number, recipe, batchCount, note }` for each step. `note` has the round and the leftover, or is empty. */
 export function describeSteps({ steps, leftovers, graph }) {
   const leftoverCounter = new ItemCounter(leftovers)
@@ -18,7 +21,7 @@ export function describeSteps({ steps, leftovers, graph }) {
     const roundNumber = rounds.indexOf(step) + 1
     const leftoverQty = roundNumber === rounds.length ? leftoverCounter.get(itemId) : 0
     const notes = [
-      rounds.length > 1 && `Round ${roundNumber} of ${rounds.length}`,
+      rounds.length > 1 && `Round ${roundNumber} of ${rounds.length}`.replaceAll(' ', NO_BREAK_SPACE),
       leftoverQty > 0 && `${formatNumber(leftoverQty)} left over`,
     ]
     return {
@@ -37,7 +40,9 @@ export function formatStepTotals(catalog, steps) {
     0,
   )
   const countText = formatCount(steps.length, 'step')
-  return refinerTimeSec > 0 ? `${countText} · ${formatDuration(refinerTimeSec)} of refining` : countText
+  if (refinerTimeSec === 0) return countText
+  const durationText = formatDuration(refinerTimeSec).replace(SPACE_BEFORE_UNIT_PATTERN, NO_BREAK_SPACE)
+  return `${countText} · ${durationText} of refining`
 }
 
 /** Returns the toast message for adding `addedQty` to a target that had `previousQty`. */

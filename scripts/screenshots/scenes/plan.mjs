@@ -3,6 +3,7 @@ import { tapByRole } from '../../preview/touch.mjs'
 const STASIS_DEVICE = { itemId: 'stasis-device', qty: 1 }
 const WARP_CELLS = { itemId: 'warp-cell', qty: 5 }
 const FISH_BISCUIT = { itemId: 'fish-biscuit', qty: 1 }
+const COOKED_PELLETS = { itemId: 'creature-pellets', qty: 7, recipeId: 'cooking-551' }
 const LARGE_TARGETS = [
   { itemId: 'runaway-mould', qty: 9999 },
   { itemId: 'stasis-device', qty: 9999 },
@@ -16,6 +17,9 @@ const searchOptions = query => page => page.getByRole('searchbox', { name: 'Sear
 
 const scrollToView = page =>
   page.getByRole('radio', { name: 'Tree' }).evaluate(element => element.scrollIntoView({ block: 'start' }))
+
+const scrollToSwap = page =>
+  page.getByRole('button', { name: /Swap: / }).evaluate(element => element.scrollIntoView({ block: 'center' }))
 
 function createRecords(state) {
   return { plan: { targets: [], choices: {}, heldQuantities: {}, checkedQuantities: {}, ...state } }
@@ -57,11 +61,8 @@ export const scenes = [
   ),
   createScene('plan-many-targets', { targets: [...LARGE_TARGETS, WARP_CELLS, FISH_BISCUIT] }),
   createScene('plan-millions', { targets: LARGE_TARGETS }, scrollToView),
-  createScene(
-    'plan-sheet',
-    { targets: [{ itemId: 'creature-pellets', qty: 7, recipeId: 'cooking-551' }] },
-    editFirstTarget,
-  ),
+  createScene('plan-sheet', { targets: [COOKED_PELLETS] }, editFirstTarget),
+  createScene('plan-sheet-swap', { targets: [COOKED_PELLETS] }, editFirstTarget, scrollToSwap),
   createScene('plan-options', { targets: [FISH_BISCUIT] }, editFirstTarget, openOptions),
   createScene('plan-options-empty', { targets: [FISH_BISCUIT] }, editFirstTarget, openOptions, searchOptions('zzqx')),
   createScene('plan-undo', { targets: [STASIS_DEVICE, WARP_CELLS] }, tapButton(/^Remove/)),
