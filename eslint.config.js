@@ -29,6 +29,12 @@ const ITERATOR_HELPER_SELECTOR = [
   '[object.callee.object.name!="Object"]',
 ].join('')
 
+const CONCURRENT_RENDER_IMPORTS = {
+  name: 'react',
+  importNames: ['useDeferredValue', 'useTransition', 'startTransition'],
+  message: 'FlashList throws when its render is interrupted. Use useNextFrameValue.',
+}
+
 module.exports = defineConfig([
   globalIgnores(['build/', 'ios/', 'android/', '**/.expo/']),
   expoConfig,
@@ -44,6 +50,7 @@ module.exports = defineConfig([
     files: APP_FILES,
     rules: {
       'no-restricted-globals': ['error', '__DEV__', 'fetch', 'XMLHttpRequest', 'WebSocket', 'Iterator'],
+      'no-restricted-imports': ['error', CONCURRENT_RENDER_IMPORTS],
       'no-restricted-properties': ['error', ...MISSING_IN_HERMES.map(api => ({ ...api, message: HERMES_MESSAGE }))],
       'no-restricted-syntax': ['error', { selector: ITERATOR_HELPER_SELECTOR, message: HERMES_MESSAGE }],
     },

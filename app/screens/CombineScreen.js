@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react-lite'
-import { useDeferredValue, useState } from 'react'
+import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { CombineResults } from '../components/combine/CombineResults'
@@ -8,6 +8,7 @@ import { Screen } from '../components/core/Screen'
 import { SearchField } from '../components/search/SearchField'
 import { useStores } from '../context/StoreContext'
 import { searchIngredients } from '../domain/combine/suggestItems'
+import { useNextFrameValue } from '../hooks/useNextFrameValue'
 import { CombineStore } from '../store/CombineStore'
 import { SPACING } from '../style/tokens'
 
@@ -41,8 +42,8 @@ const IngredientField = observer(function IngredientField({ combine }) {
 })
 
 const CombineList = observer(function CombineList({ combine }) {
-  // The field is drawn first. The list follows in a render that the next keystroke can interrupt.
-  const query = useDeferredValue(combine.hasQuery ? combine.query : null)
+  // The field is drawn first. The list follows in the next frame.
+  const query = useNextFrameValue(combine.hasQuery ? combine.query : null)
   return query ? <IngredientPicker combine={combine} query={query} /> : <CombineResults combine={combine} />
 })
 

@@ -10,6 +10,7 @@ import { useStores } from '../context/StoreContext'
 import { MAX_REFINER_SIZE } from '../domain/catalog/stations'
 import { buildChapterRows } from '../domain/guide/chapterRows'
 import { getChapter, getNextChapter, listSections } from '../domain/guide/chapters'
+import { useNextFrameValue } from '../hooks/useNextFrameValue'
 import { SPACING } from '../style/tokens'
 
 /** A chapter can open at any section. This keeps the text still while the rows above it are first measured. */
@@ -20,7 +21,8 @@ export const GuideChapterScreen = observer(function GuideChapterScreen({ route, 
   const { catalog, dataset, settings } = useStores()
   const { nameLang } = settings
   const listRef = useRef(null)
-  const [refinerSize, setRefinerSize] = useState(MAX_REFINER_SIZE)
+  const [selectedRefinerSize, selectRefinerSize] = useState(MAX_REFINER_SIZE)
+  const refinerSize = useNextFrameValue(selectedRefinerSize)
   const [expandedRankingIds, setExpandedRankingIds] = useState([])
 
   const rows = useMemo(
@@ -35,7 +37,7 @@ export const GuideChapterScreen = observer(function GuideChapterScreen({ route, 
     ({ item: row }) => (
       <ChapterRow
         row={row}
-        onSelectRefinerSize={setRefinerSize}
+        onSelectRefinerSize={selectRefinerSize}
         onExpandRanking={rankingId => setExpandedRankingIds(rankingIds => [...rankingIds, rankingId])}
       />
     ),

@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react-lite'
-import { useCallback, useDeferredValue, useMemo, useRef, useState } from 'react'
+import { useCallback, useMemo, useRef, useState } from 'react'
 
 import { Screen } from '../components/core/Screen'
 import { ItemSummary } from '../components/item/ItemSummary'
@@ -7,6 +7,7 @@ import { RowList } from '../components/list/RowList'
 import { usePane } from '../context/PaneContext'
 import { useStores } from '../context/StoreContext'
 import { buildItemPageSections, interleaveSections, ITEM_SECTION_IDS } from '../domain/rows/itemPageRows'
+import { useNextFrameValue } from '../hooks/useNextFrameValue'
 import { NotFoundScreen } from './NotFoundScreen'
 
 const TWO_COLUMN_MIN_WIDTH = 640
@@ -29,15 +30,15 @@ const ItemPage = observer(function ItemPage({ item }) {
     })
     return hasTwoColumns ? interleaveSections(sections) : sections.flat()
   }, [catalog, item, pinnedRecipeIds, expandedSectionIds, hasTwoColumns])
-  // The page opens with its summary, and the recipes follow in the next render.
-  const deferredRows = useDeferredValue(rows, NO_ROWS)
+  // The page opens with its summary, and the recipes follow in the next frame.
+  const listedRows = useNextFrameValue(rows, NO_ROWS)
 
   return (
     <Screen title='Item' maxWidth={MAX_WIDTH}>
       <RowList
         key={hasTwoColumns}
         listRef={listRef}
-        rows={deferredRows}
+        rows={listedRows}
         hasTwoColumns={hasTwoColumns}
         onShowAll={expandSection}
         ListHeaderComponent={<ItemSummary item={item} />}

@@ -1,4 +1,5 @@
 import { observer } from 'mobx-react-lite'
+// eslint-disable-next-line no-restricted-imports -- This screen has no FlashList.
 import { useDeferredValue, useState } from 'react'
 import { useAnimatedRef } from 'react-native-reanimated'
 

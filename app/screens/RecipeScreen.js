@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list'
-import { useDeferredValue, useMemo, useRef, useState } from 'react'
+import { useMemo, useRef, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { KeepAwake } from '../components/core/KeepAwake'
@@ -19,6 +19,7 @@ import { toggleValue } from '../domain/collections'
 import { MAX_QUANTITY } from '../domain/quantity'
 import { buildIngredientRows } from '../domain/rows/ingredientRows'
 import { formatNumber } from '../domain/text/format'
+import { useNextFrameValue } from '../hooks/useNextFrameValue'
 import { useScrollProps } from '../hooks/useScrollProps'
 import { SPACING } from '../style/tokens'
 import { NotFoundScreen } from './NotFoundScreen'
@@ -28,8 +29,8 @@ function RecipePage({ recipe, initialBatchCount }) {
   const scrollProps = useScrollProps(listRef)
   const [batchCount, setBatchCount] = useState(initialBatchCount)
   const [expandedIndexes, setExpandedIndexes] = useState([])
-  // The pressed row changes first, and its options follow in the next render.
-  const listedIndexes = useDeferredValue(expandedIndexes)
+  // The pressed row changes first, and its options follow in the next frame.
+  const listedIndexes = useNextFrameValue(expandedIndexes)
   const rows = useMemo(() => buildIngredientRows(recipe, listedIndexes), [recipe, listedIndexes])
 
   function renderRowContent(row) {

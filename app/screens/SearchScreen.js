@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react-lite'
-import { useDeferredValue, useLayoutEffect, useRef } from 'react'
+import { useLayoutEffect, useRef } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { EmptyState } from '../components/core/EmptyState'
@@ -14,6 +14,7 @@ import { useStores } from '../context/StoreContext'
 import { formatResultCounts } from '../domain/rows/rows'
 import { ANNOUNCEMENT_DELAY_MS, useAnnouncement } from '../hooks/useAnnouncement'
 import { useLinkedQuery } from '../hooks/useLinkedQuery'
+import { useNextFrameValue } from '../hooks/useNextFrameValue'
 import { SPACING } from '../style/tokens'
 
 const NO_MATCH_TITLE = 'No items match'
@@ -59,9 +60,9 @@ const EMPTY_STATE = <NoMatches />
 const SearchResults = observer(function SearchResults() {
   const { search } = useStores()
   const listRef = useRef(null)
-  // The field or chip is drawn first. The list follows at once, in a render that the next keystroke can interrupt.
-  const rows = useDeferredValue(search.rows)
-  const criteriaText = useDeferredValue([search.query, search.station, search.groupId].join(''))
+  // The field or chip is drawn first. The list follows in the next frame.
+  const rows = useNextFrameValue(search.rows)
+  const criteriaText = useNextFrameValue([search.query, search.station, search.groupId].join(''))
 
   useAnnouncement(criteriaText ? formatResultCounts(rows) || NO_MATCH_TITLE : null, ANNOUNCEMENT_DELAY_MS)
   useLayoutEffect(() => {

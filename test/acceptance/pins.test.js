@@ -13,6 +13,7 @@ describe('check 5: a refiner recipe pinned by a swipe', () => {
     await swipeRecipe('refiner-125', SHORT_SWIPE)
     await pressButton('Pin')
     await advanceTime(REORDER_DELAY_MS)
+    await advanceTime()
     return app
   }
 

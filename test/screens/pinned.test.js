@@ -72,6 +72,7 @@ test('a full swipe pins a row in place, and the row moves only after a delay', a
   await swipeRecipe('refiner-125', FULL_SWIPE)
   const indexAfterSwipe = getPinnedRowIndex()
   await advanceTime(REORDER_DELAY_MS)
+  await advanceTime()
 
   expect([indexAfterSwipe, getPinnedRowIndex()]).toEqual([3, 0])
 })

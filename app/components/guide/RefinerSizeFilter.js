@@ -1,4 +1,4 @@
-import { startTransition, useOptimistic } from 'react'
+import { useState } from 'react'
 
 import { SegmentedControl } from '../core/SegmentedControl'
 
@@ -8,15 +8,13 @@ const REFINER_SIZE_OPTIONS = [
   { value: 3, label: 'Large' },
 ]
 
-/** Shows a selection at once. `onSelect(refinerSize)` runs in a transition, so the ranking follows. */
+/** Shows a selection at once. `refinerSize` is that of the listed ranking, which follows a frame later. */
 export function RefinerSizeFilter({ refinerSize, onSelect }) {
-  const [selectedSize, setSelectedSize] = useOptimistic(refinerSize)
+  const [selectedSize, setSelectedSize] = useState(refinerSize)
 
   function selectSize(size) {
-    startTransition(() => {
-      setSelectedSize(size)
-      onSelect(size)
-    })
+    setSelectedSize(size)
+    onSelect(size)
   }
 
   return (

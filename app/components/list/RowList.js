@@ -11,16 +11,19 @@ import { SectionHeader } from '../core/SectionHeader'
 import { Text } from '../core/Text'
 import { ItemRow } from '../item/ItemRow'
 import { STATION_ICONS } from '../recipe/stationIcons'
+import { ListCell } from './ListCell'
 import { ListRecipeRow } from './ListRecipeRow'
 
-/** FlashList props for rows that have a `type` and a `key`. */
-export const ROW_LIST_PROPS = {
-  keyExtractor: row => row.key,
-  getItemType: row => row.type,
+/** The props of every FlashList. */
+export const LIST_PROPS = {
+  CellRendererComponent: ListCell,
   drawDistance: 200,
   // By default FlashList scrolls to follow a row that moves, such as a recipe that was just pinned.
   maintainVisibleContentPosition: { disabled: true },
 }
+
+/** FlashList props for rows that have a `type` and a `key`. */
+export const ROW_LIST_PROPS = { ...LIST_PROPS, keyExtractor: row => row.key, getItemType: row => row.type }
 
 /** The array is new after each keystroke. A row without an any-of input omits it, and so does not render again. */
 function selectPreferredItemIds({ recipe, preferredItemIds }) {

@@ -11,7 +11,7 @@ import { ANNOUNCEMENT_DELAY_MS, useAnnouncement } from '../../hooks/useAnnouncem
 import { SPACING } from '../../style/tokens'
 import { EmptyState } from '../core/EmptyState'
 import { ItemRow } from '../item/ItemRow'
-import { ROW_LIST_PROPS } from '../list/RowList'
+import { LIST_PROPS } from '../list/RowList'
 import { SearchField } from '../search/SearchField'
 import { getRadioIcon } from './radioIcon'
 
@@ -66,7 +66,7 @@ export const OptionPicker = observer(function OptionPicker({ optionIds, selected
         data={matchingIds}
         renderItem={renderOption}
         keyExtractor={itemId => itemId}
-        maintainVisibleContentPosition={ROW_LIST_PROPS.maintainVisibleContentPosition}
+        {...LIST_PROPS}
         keyboardShouldPersistTaps='handled'
         keyboardDismissMode='on-drag'
         contentContainerStyle={styles.content}

@@ -3,6 +3,7 @@ import { useCallback, useRef } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { useStores } from '../../context/StoreContext'
+import { useNextFrameValue } from '../../hooks/useNextFrameValue'
 import { SPACING } from '../../style/tokens'
 import { SectionHeader } from '../core/SectionHeader'
 import { Text } from '../core/Text'
@@ -15,7 +16,6 @@ import { PlanActions, TargetListToggle, ViewControl } from './PlanControls'
 import { MaterialRow, StackRow } from './StackRows'
 import { StepRow } from './StepRow'
 import { TargetRow } from './TargetRow'
-import { useNextFrameValue } from './useNextFrameValue'
 
 const PANEL_ROW_TYPES = ['material', 'stack', 'node']
 const LIST_FOOTER = <PlanActions />
