@@ -26,7 +26,9 @@ async function captureVariant(scene, { colorSchemes, ...options }) {
     await page.emulateMedia({ colorScheme })
     await page.waitForTimeout(THEME_TRANSITION_MS)
     const fileName = `${options.device.viewport.width}-${colorScheme}-${options.fontScale}x-${options.nameLang}.png`
-    images.push(await page.screenshot({ path: path.join(outputDirectory, scene.name, fileName) }))
+    images.push(
+      await page.screenshot({ path: path.join(outputDirectory, scene.name, fileName), animations: 'disabled' }),
+    )
   }
   await page.close()
   return images

@@ -27,7 +27,7 @@ export const scenes = [
   { name: 'recipe-largest-values', path: '/recipe/crafting-stasis-device', prepare: page => fillBatches(page, '9999') },
   { name: 'recipe-invalid-batches', path: '/recipe/crafting-stasis-device', prepare: page => fillBatches(page, '0') },
   { name: 'link-not-found', path: '/unknown' },
-  { name: 'render-error', path: '/search?q=chlorine&corruptItem=chlorine', prepare: openChlorine },
+  { name: 'render-error', path: '/search?q=chlorine&corruptItem=chlorine', prepare: openChlorine, showsError: true },
   { name: 'more', prepare: page => openMorePage(page) },
   { name: 'settings', prepare: page => openMorePage(page, 'Settings') },
   { name: 'settings-sync-failed', path: '/?pinSync=offline', prepare: openSyncError },
