@@ -1,7 +1,8 @@
 import { useNavigationContainerRef } from '@react-navigation/native'
 import * as SplashScreen from 'expo-splash-screen'
 import { useEffect, useState } from 'react'
-import { SafeAreaView } from 'react-native-safe-area-context'
+import { View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { ErrorBoundary } from '../components/core/ErrorBoundary'
 import { ToastHost } from '../components/core/ToastHost'
@@ -16,6 +17,7 @@ import { openInitialLink, subscribeToLinks } from './deepLinkRoutes'
  */
 export function AppShell() {
   const styles = useStyles()
+  const insets = useSafeAreaInsets()
   const { search, systemIntegration } = useStores()
   const navigationRef = useNavigationContainerRef()
   const [isNavigationReady, setIsNavigationReady] = useState(false)
@@ -28,16 +30,21 @@ export function AppShell() {
   }, [isNavigationReady, navigationRef, systemIntegration])
 
   return (
-    <SafeAreaView edges={['left', 'right']} style={styles.shell}>
+    <View style={[styles.shell, { borderLeftWidth: insets.left, borderRightWidth: insets.right }]}>
       <ErrorBoundary onError={SplashScreen.hide} onReset={search.resetSearch}>
         <AppNavigator navigationRef={navigationRef} onReady={() => setIsNavigationReady(true)} />
       </ErrorBoundary>
       <ToastHost />
-    </SafeAreaView>
+    </View>
   )
 }
 
 const useStyles = createStylesHook(colors => ({
-  // The side insets continue the colour of the rail.
-  shell: { flex: 1, backgroundColor: colors.surface },
+  // The borders are the side insets. They continue the colours of the rail and of the screen.
+  shell: {
+    flex: 1,
+    borderLeftColor: colors.surface,
+    borderRightColor: colors.background,
+    backgroundColor: colors.background,
+  },
 }))

@@ -28,7 +28,7 @@ export const TABS = [
     name: 'Pinned',
     icon: 'pin-outline',
     RootScreen: PinnedScreen,
-    detailHint: 'Choose a pinned recipe to see it here.',
+    detailHint: 'Pinned recipes open here.',
   },
   {
     name: 'Ask',

@@ -27,9 +27,9 @@ export const PuzzlesScreen = observer(function PuzzlesScreen() {
   const openPage = useOpenPage()
   const scrollRef = useRef(null)
   const animated = !useReducedMotion()
-  const { hasRail, isSplit, isLargeText } = useLayout()
+  const { isShort, isLargeText } = useLayout()
   // A phone in landscape has too little height for the options below the puzzle.
-  const isSideBySide = hasRail && !isSplit && !isLargeText
+  const isSideBySide = isShort && !isLargeText
 
   // In one column, on a small screen or with large text, the feedback appears below the visible area.
   function scrollToFeedback(event) {

@@ -56,6 +56,8 @@ export const HEADER_MAX_FONT_SCALE = 1.3
 
 export const SPACING = { tight: 6, gap: 10, card: 12, screen: 16, section: 24 }
 export const RADII = { card: 12, control: 5 }
+/** Separates the darkest item tiles from a dark card. */
+export const TILE_EDGE_COLOR = '#ffffff33'
 export const FLOATING_SHADOW = '0 2px 10px rgba(0, 0, 0, 0.22)'
 
 export const MIN_TOUCH_SIZE = 44

@@ -1,5 +1,6 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
+import { useLayout } from '../../context/LayoutContext'
 import { SPACING } from '../../style/tokens'
 import { Button } from './Button'
 import { Mark } from './Mark'
@@ -10,12 +11,13 @@ const TEXT_MAX_WIDTH = 420
 
 /** An empty, error or not-found state. `action` holds the props of its Button: `{ label, icon, onPress }`. */
 export function EmptyState({ title, message, action }) {
+  const { isShort } = useLayout()
   const textStyle = [styles.text, { maxWidth: TEXT_MAX_WIDTH * useWindowDimensions().fontScale }]
 
   return (
-    <View style={styles.container}>
-      <Mark width={144} />
-      <Heading variant='title' style={[textStyle, styles.title]}>
+    <View style={[styles.container, isShort && styles.shortContainer]}>
+      <Mark width={isShort ? 72 : 144} />
+      <Heading variant='title' style={[textStyle, !isShort && styles.title]}>
         {title}
       </Heading>
       <Text color='textSecondary' style={textStyle}>
@@ -34,6 +36,7 @@ const styles = StyleSheet.create({
     gap: SPACING.gap,
     paddingVertical: SPACING.section,
   },
+  shortContainer: { paddingVertical: SPACING.gap },
   text: { width: '100%', textAlign: 'center' },
   title: { marginTop: SPACING.screen },
   button: { marginTop: SPACING.tight },

@@ -9,7 +9,7 @@ import { useBottomInset, useTabBarOffset } from '../../hooks/useBottomInset'
 import { useKeyboardHeight } from '../../hooks/useKeyboardHeight'
 import { useMotion } from '../../hooks/useMotion'
 import { createStylesHook } from '../../style/createStylesHook'
-import { FLOATING_MAX_WIDTH, FLOATING_SHADOW, RADII, SPACING } from '../../style/tokens'
+import { FLOATING_MAX_WIDTH, FLOATING_SHADOW, RADII, RAIL_WIDTH, SPACING } from '../../style/tokens'
 import { Button } from './Button'
 import { Text } from './Text'
 
@@ -25,7 +25,7 @@ export const ToastHost = observer(function ToastHost() {
   const styles = useStyles()
   const { current, dismiss } = useStores().toast
   const { entering, exiting } = useMotion()
-  const { isLargeText } = useLayout()
+  const { hasRail, isLargeText } = useLayout()
   const bottomInset = useBottomInset()
   const keyboardInset = useKeyboardHeight() + useTabBarOffset()
 
@@ -42,8 +42,13 @@ export const ToastHost = observer(function ToastHost() {
     current.action.onPress()
   }
 
+  const position = {
+    left: hasRail ? RAIL_WIDTH : 0,
+    bottom: Math.max(bottomInset, keyboardInset) + SPACING.gap,
+  }
+
   return (
-    <View style={[styles.container, { bottom: Math.max(bottomInset, keyboardInset) + SPACING.gap }]}>
+    <View style={[styles.container, position]}>
       {current && (
         <Animated.View entering={entering} exiting={exiting} style={styles.toast}>
           <Text
@@ -70,8 +75,8 @@ export const ToastHost = observer(function ToastHost() {
 const useStyles = createStylesHook(colors => ({
   container: {
     position: 'absolute',
-    left: SPACING.screen,
-    right: SPACING.screen,
+    right: 0,
+    paddingHorizontal: SPACING.screen,
     alignItems: 'center',
     pointerEvents: 'box-none',
   },

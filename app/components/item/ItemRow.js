@@ -39,7 +39,11 @@ export const ItemRow = observer(function ItemRow({ itemId, trailingIcon = 'chevr
         <ItemName itemId={itemId} variant='heading' />
         <ItemCaption item={item} variant='caption' />
       </View>
-      <Icon name={trailingIcon} style={isLargeText && styles.cornerIcon} />
+      <Icon
+        name={trailingIcon}
+        color={cardProps['aria-checked'] ? 'primary' : 'textSecondary'}
+        style={isLargeText && styles.cornerIcon}
+      />
     </StretchedCard>
   )
 })

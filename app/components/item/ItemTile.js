@@ -6,7 +6,7 @@ import { useStores } from '../../context/StoreContext'
 import { useColors } from '../../context/ThemeContext'
 import { getForegroundColor } from '../../domain/contrast'
 import { getItemIcon } from '../../domain/itemIcon'
-import { FONTS } from '../../style/tokens'
+import { FONTS, TILE_EDGE_COLOR } from '../../style/tokens'
 
 export const TILE_SIZES = { inline: 22, small: 28, medium: 36, row: 46, page: 84 }
 
@@ -27,7 +27,7 @@ export const ItemTile = memo(function ItemTile({ itemId, size }) {
   const { symbol, glyphName, cornerGlyphName } = getItemIcon(item)
 
   return (
-    <View aria-hidden style={[styles.tile, getTileStyle(size), { backgroundColor: item.color }]}>
+    <View aria-hidden style={[styles.tile, styles.edge, getTileStyle(size), { backgroundColor: item.color }]}>
       {symbol ? (
         <Text
           allowFontScaling={false}
@@ -63,6 +63,7 @@ export function AnyOfTile({ size }) {
 
 const styles = StyleSheet.create({
   tile: { alignItems: 'center', justifyContent: 'center' },
+  edge: { borderWidth: StyleSheet.hairlineWidth, borderColor: TILE_EDGE_COLOR },
   outline: { borderWidth: 1, borderStyle: 'dashed' },
   symbol: { fontFamily: FONTS.serifBold, fontVariant: ['lining-nums'], includeFontPadding: false },
   cornerMark: { position: 'absolute', top: '4%', right: '4%' },

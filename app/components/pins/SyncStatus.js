@@ -1,6 +1,7 @@
 import { observer } from 'mobx-react-lite'
 import { StyleSheet, View } from 'react-native'
 
+import { useLayout } from '../../context/LayoutContext'
 import { useStores } from '../../context/StoreContext'
 import { SPACING } from '../../style/tokens'
 import { Card } from '../core/Card'
@@ -30,12 +31,13 @@ const SYNC_MODES = {
 /** Says what pin sync does on this device. */
 export const SyncStatus = observer(function SyncStatus() {
   const { pinSync } = useStores()
+  const { isLargeText } = useLayout()
   const { icon, title, message } = SYNC_MODES[pinSync.getSyncMode()]
 
   return (
     <Card accessible style={styles.card}>
       <View style={styles.titleRow}>
-        <Icon name={icon} size={22} />
+        {!isLargeText && <Icon name={icon} size={22} />}
         <Text style={styles.title}>{title}</Text>
       </View>
       <Text variant='caption' color='textSecondary'>

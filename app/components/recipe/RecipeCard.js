@@ -4,15 +4,13 @@ import { StyleSheet, View } from 'react-native'
 import { useLayout } from '../../context/LayoutContext'
 import { useStores } from '../../context/StoreContext'
 import { formatRecipeLabel, summarizeRecipe } from '../../domain/catalog/recipeSummary'
-import { formatCount } from '../../domain/text/format'
+import { formatCount, NO_BREAK_SPACE } from '../../domain/text/format'
 import { SPACING } from '../../style/tokens'
 import { StretchedCard } from '../core/Card'
 import { Icon } from '../core/Icon'
 import { Text } from '../core/Text'
 import { ItemName } from '../item/ItemName'
 import { AnyOfTile, ItemTile, TILE_SIZES } from '../item/ItemTile'
-
-const NO_BREAK_SPACE = '\u00a0'
 
 function PinnedLabel() {
   return (
@@ -74,6 +72,7 @@ export const RecipeCard = observer(function RecipeCard({
   const { isLargeText } = useLayout()
   const summary = summarizeRecipe(catalog, recipe, settings.nameLang, { batchCount, preferredItemIds })
   const batchText = batchCount > 1 && formatCount(batchCount, 'batch', 'batches')
+  const figureTexts = [batchText, summary.duration].filter(Boolean).map(text => text.replaceAll(' ', NO_BREAK_SPACE))
   const outputTile = <ItemTile itemId={recipe.output.itemId} size={TILE_SIZES.row} />
   const pinnedLabel = isPinned && <PinnedLabel />
   const Input = isLargeText ? LargeRecipeInput : RecipeInput
@@ -109,9 +108,7 @@ export const RecipeCard = observer(function RecipeCard({
           ))}
         </View>
         <Text variant='caption' color='textSecondary'>
-          {[summary.equipment, batchText, summary.duration?.replaceAll(' ', NO_BREAK_SPACE), note]
-            .filter(Boolean)
-            .join(' · ')}
+          {[summary.equipment, ...figureTexts, note].filter(Boolean).join(`${NO_BREAK_SPACE}· `)}
         </Text>
         {children}
       </View>

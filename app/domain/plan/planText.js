@@ -2,12 +2,11 @@ import { getItemName } from '../catalog/itemNames'
 import { formatRecipeSentence, summarizeRecipe } from '../catalog/recipeSummary'
 import { groupByKeys } from '../collections'
 import { MAX_QUANTITY } from '../quantity'
-import { formatCount, formatDuration, formatNumber } from '../text/format'
+import { formatCount, formatDuration, formatNumber, NO_BREAK_SPACE } from '../text/format'
 import { ItemCounter } from './ItemCounter'
 import { isChecked } from './planState'
 import { getResolvedRecipe } from './production'
 
-const NO_BREAK_SPACE = '\u00a0'
 const SPACE_BEFORE_UNIT_PATTERN = / (?=[a-z])/g
 
 /** Returns `{ number, recipe, batchCount, note }` for each step. `note` has the round and the leftover, or is empty. */

@@ -1,5 +1,7 @@
 const numberFormat = new Intl.NumberFormat('en-US', { maximumFractionDigits: 2 })
 
+export const NO_BREAK_SPACE = '\u00a0'
+
 const SECONDS_PER_MINUTE = 60
 const MINUTES_PER_HOUR = 60
 
