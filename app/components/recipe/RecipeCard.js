@@ -51,6 +51,13 @@ function LargeRecipeInput({ input, nameLang }) {
   )
 }
 
+/** Keeps each figure on one line. At large text a figure can be wider than the card, so each part has its own line. */
+function formatCaption(equipment, figures, note, isLargeText) {
+  if (isLargeText) return [equipment, ...figures, note].filter(Boolean).join('\n')
+  const unbrokenFigures = figures.filter(Boolean).map(figure => figure.replaceAll(' ', NO_BREAK_SPACE))
+  return [equipment, ...unbrokenFigures, note].filter(Boolean).join(`${NO_BREAK_SPACE}· `)
+}
+
 /**
  * A whole recipe on one card, scaled to `batchCount`, which the screen reader reads as one sentence. `note` is text
  * for the end of the last line, `trailing` is a decoration at the trailing edge, and `children` go below the text.
@@ -72,7 +79,6 @@ export const RecipeCard = observer(function RecipeCard({
   const { isLargeText } = useLayout()
   const summary = summarizeRecipe(catalog, recipe, settings.nameLang, { batchCount, preferredItemIds })
   const batchText = batchCount > 1 && formatCount(batchCount, 'batch', 'batches')
-  const figureTexts = [batchText, summary.duration].filter(Boolean).map(text => text.replaceAll(' ', NO_BREAK_SPACE))
   const outputTile = <ItemTile itemId={recipe.output.itemId} size={TILE_SIZES.row} />
   const pinnedLabel = isPinned && <PinnedLabel />
   const Input = isLargeText ? LargeRecipeInput : RecipeInput
@@ -108,7 +114,7 @@ export const RecipeCard = observer(function RecipeCard({
           ))}
         </View>
         <Text variant='caption' color='textSecondary'>
-          {[summary.equipment, ...figureTexts, note].filter(Boolean).join(`${NO_BREAK_SPACE}· `)}
+          {formatCaption(summary.equipment, [batchText, summary.duration], note, isLargeText)}
         </Text>
         {children}
       </View>
