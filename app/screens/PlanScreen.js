@@ -24,6 +24,9 @@ export const PlanScreen = observer(function PlanScreen() {
     setEditedItemId(itemId)
   }, [])
 
+  // The plan can lose the item meanwhile, through the Plan page of another tab.
+  if (editedItemId && !plan.result.graph.productions.has(editedItemId)) setEditedItemId(null)
+
   if (plan.targetCount === 0) {
     return (
       <ScrollScreen title='Plan'>

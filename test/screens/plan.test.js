@@ -1,9 +1,11 @@
-import { screen } from '@testing-library/react-native'
+import { act, screen } from '@testing-library/react-native'
 import { Share } from 'react-native'
 
 import { FULL_SWIPE, swipeRecipe } from '../support/gestures'
 import {
+  advanceTime,
   enterText,
+  openMorePage,
   openTab,
   PHONE_WINDOW,
   pressButton,
@@ -153,6 +155,24 @@ describe('choices', () => {
     await pressButton('Close')
 
     expect(getMaterial('40 Carbon')).toBeVisible()
+  })
+
+  test('the sheet does not return after another tab removes its item from the plan', async () => {
+    const { services } = await renderApp({ url: 'starladle://item/glass' })
+    await pressButton('Add to plan')
+    await act(async () => services.systemIntegration.deliverRoute('starladle://item/warp-cell'))
+    await advanceTime()
+    await pressButton('Add to plan')
+    await openTab('Search')
+    await pressButton(/^Open plan/)
+    await pressButton('Glass, change target')
+
+    await act(async () => services.systemIntegration.deliverRoute('starladle://pinned'))
+    await openMorePage('Plan')
+    await pressButton('Remove Glass')
+    await openTab('Search')
+
+    expect(screen.queryByRole('button', { name: 'Open item page' })).toBeNull()
   })
 
   test('one of 239 options is selected by a misspelt name', async () => {
