@@ -17,6 +17,20 @@ function ignoreNativeDriverWarning() {
   }
 }
 
+/** A phone dismisses the keyboard on a drag. react-native-web does on any scroll, even one that a keystroke causes. */
+function keepFocusWhileTyping() {
+  let isTyping = false
+  const stopTyping = () => (isTyping = false)
+  window.addEventListener('input', () => (isTyping = true), true)
+  window.addEventListener('pointerdown', stopTyping, true)
+  window.addEventListener('keydown', event => event.key === 'Enter' && stopTyping(), true)
+
+  const { blur } = HTMLElement.prototype
+  HTMLElement.prototype.blur = function blurUnlessTyping() {
+    if (!isTyping) blur.call(this)
+  }
+}
+
 /**
  * Applies the page's address: its path is opened as a deep link, `?<service>=<scenario>` switches a fake, and
  * `?fontScale=3.1` emulates large text.
@@ -26,6 +40,7 @@ export function setUpBrowserPreview(fakesByServiceName, systemIntegration) {
   const parameters = new URLSearchParams(search)
 
   ignoreNativeDriverWarning()
+  keepFocusWhileTyping()
   document.head.append(Object.assign(document.createElement('style'), { textContent: PREVIEW_STYLES }))
   if (pathname !== '/') systemIntegration.deliverRoute(`starladle:/${pathname}${search}`)
   if (parameters.has('fontScale')) emulateFontScale(Number(parameters.get('fontScale')))

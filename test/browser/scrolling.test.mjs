@@ -9,6 +9,7 @@ const PLAN = { targets: [{ itemId: 'stasis-device', qty: 1 }], choices: {}, held
 const VIEW_NAMES = ['Tree', 'Steps', 'Gather']
 const CYCLE_COUNT = 4
 const RENDER_DELAY_MS = 150
+const SCROLL_END_DELAY_MS = 500
 const SEARCH_ACTION_COUNT = 600
 
 const delayMs = fc.constantFrom(0, 5, 12, 30)
@@ -71,6 +72,19 @@ test('scrolling while the plan changes its view throws no error', async () => {
     await page.waitForTimeout(RENDER_DELAY_MS)
     assert.deepEqual(errorMessages, [])
   }
+})
+
+test('typing in a scrolled Search keeps every character', async () => {
+  const page = await preview.openPage()
+  const field = page.getByLabel('Search items')
+  await page.mouse.move(200, 500)
+  await page.mouse.wheel(0, 2000)
+  await page.waitForTimeout(SCROLL_END_DELAY_MS)
+
+  await field.tap()
+  await page.keyboard.type('chlorine', { delay: RENDER_DELAY_MS })
+
+  assert.equal(await field.inputValue(), 'chlorine')
 })
 
 test('rapid typing, filtering and scrolling in Search throws no error', async () => {
