@@ -14,7 +14,7 @@ import { TextField } from '../core/TextField'
 const MIN_COUNTED_LENGTH = 250
 const INPUT_INSET = 14
 const SCROLLING_LINE_HEIGHT = 20
-/** Keeps the error and the counter in view. */
+/** Keeps the field, its error and its counter above the keyboard. */
 const MAX_SCROLLING_HEIGHT = 140
 
 /** Rounds `MAX_SCROLLING_HEIGHT` down to whole lines at `fontScale`. */
@@ -49,8 +49,11 @@ export const QuestionField = observer(function QuestionField({ autoFocus, onAsk 
   }
 
   function renderInput(inputProps) {
-    const scrollingStyle = showsCounter && [styles.scrollingInput, { maxHeight: getScrollingHeight(fontScale) }]
-    return <TextInput {...inputProps} style={[inputProps.style, styles.input, scrollingStyle]} />
+    const textHeight = getScrollingHeight(fontScale)
+    const heightStyle = showsCounter
+      ? [styles.scrollingInput, { maxHeight: textHeight }]
+      : { maxHeight: textHeight + 2 * INPUT_INSET }
+    return <TextInput {...inputProps} style={[inputProps.style, styles.input, heightStyle]} />
   }
 
   return (

@@ -3,7 +3,7 @@ import { requiresOwnOutput } from '../catalog/ingredients'
 import { getStackValue } from '../catalog/values'
 import { buildPlan } from '../plan/buildPlan'
 import { formatCount, formatUnits } from '../text/format'
-import { formatItemLink, formatStackList } from '../text/itemLinks'
+import { formatItemLink, formatStack, formatStackList } from '../text/itemLinks'
 import { countBatchesForOutput } from './batches'
 import { citeForOutput } from './citations'
 import { narrowToEquipment } from './equipment'
@@ -88,12 +88,12 @@ export function createMakeAnswer(catalog, parsedQuestion) {
 }
 
 /** More than two products share one sentence, which has no room for the description of a gathered item. */
-function formatProductList(itemIds, answers) {
+function formatProductList(itemIds, quantities, answers) {
   if (answers.length <= 2) return joinSentences(...answers.map(answer => answer.summary))
+  const formatProduct = index =>
+    quantities[index] ? formatStack(itemIds[index], quantities[index]) : formatItemLink(itemIds[index])
   return joinAsClauses(
-    answers.map(({ summary, planTarget }, index) =>
-      planTarget ? summary : `Gather ${formatItemLink(itemIds[index])}.`,
-    ),
+    answers.map(({ summary, planTarget }, index) => (planTarget ? summary : `Gather ${formatProduct(index)}.`)),
   )
 }
 
@@ -104,7 +104,7 @@ export function createProductListAnswer(catalog, { itemIds, quantity, secondItem
     createMakeAnswer(catalog, { itemIds: [itemId], quantity: quantities[index] }),
   )
   return {
-    text: formatProductList(itemIds, answers),
+    text: formatProductList(itemIds, quantities, answers),
     citations: answers.flatMap(answer => answer.citations.slice(0, 1)),
     isFromRecipes: answers.every(answer => answer.planTarget),
   }

@@ -83,6 +83,12 @@ describe('make', () => {
     )
   })
 
+  test('keeps the quantity of a gathered item among three products', () => {
+    expect(getText('make', ['gold', 'copper', 'glass'], { hasSeveralProducts: true, quantity: 5 })).toMatch(
+      /^Gather 5 Gold; gather Copper; craft/,
+    )
+  })
+
   test('has a plan target with the requested quantity', () => {
     const { planTarget } = createAnswer('make', ['chlorine'], { quantity: 7 })
     expect(planTarget).toEqual({ itemId: 'chlorine', qty: 7, recipeId: 'refiner-124' })
