@@ -1,4 +1,5 @@
 import { useLayout } from '../../context/LayoutContext'
+import { NO_BREAK_SPACE } from '../../domain/text/format'
 import { LinkedText } from '../item/LinkedText'
 
 const QUANTITY_BEFORE_LINK_PATTERN = /(\d) (?=\[\[)/g
@@ -7,5 +8,5 @@ const QUANTITY_BEFORE_LINK_PATTERN = /(\d) (?=\[\[)/g
 export function AnswerText({ text }) {
   // At large sizes a quantity and a long word do not fit on one line together.
   if (useLayout().isLargeText) return <LinkedText text={text} />
-  return <LinkedText text={text.replace(QUANTITY_BEFORE_LINK_PATTERN, '$1\u00a0')} />
+  return <LinkedText text={text.replace(QUANTITY_BEFORE_LINK_PATTERN, `$1${NO_BREAK_SPACE}`)} />
 }

@@ -24,7 +24,10 @@ export function MenuList({ children, ...viewProps }) {
   )
 }
 
-/** `trailingIcon` may be null. `isSelected` marks the current choice, or the row whose page is in the detail pane. */
+/**
+ * `trailingIcon` may be null. `isSelected` marks the current choice, or the row whose page is in the detail pane. At
+ * large text the title takes the width of the icons, except for a selected row's `trailingIcon`.
+ */
 export function MenuRow({
   title,
   langCode,
@@ -37,6 +40,8 @@ export function MenuRow({
   const styles = useStyles()
   const { isLargeText } = useLayout()
   const iconColor = isSelected ? 'primary' : 'textSecondary'
+
+  const showsTrailingIcon = trailingIcon && (isSelected || !isLargeText)
 
   const renderTitle = () => (
     <Text variant={isSelected ? 'bodyBold' : 'body'} color={isSelected ? 'primary' : 'text'} langCode={langCode}>
@@ -57,7 +62,7 @@ export function MenuRow({
       title={renderTitle}
       description={description && renderDescription}
       left={() => icon && !isLargeText && <Icon name={icon} size={22} color={iconColor} style={styles.leadingIcon} />}
-      right={() => trailingIcon && <Icon name={trailingIcon} color={iconColor} style={styles.trailingIcon} />}
+      right={() => showsTrailingIcon && <Icon name={trailingIcon} color={iconColor} style={styles.trailingIcon} />}
       style={styles.row}
       {...itemProps}
     />

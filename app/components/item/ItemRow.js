@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import { useLayout } from '../../context/LayoutContext'
 import { useIsPageSelected } from '../../context/PaneContext'
 import { useStores } from '../../context/StoreContext'
-import { formatGroupAndValue } from '../../domain/catalog/values'
+import { listGroupAndValue } from '../../domain/catalog/values'
 import { useItemName } from '../../hooks/useItemName'
 import { useOpenPage } from '../../hooks/useOpenPage'
 import { SPACING } from '../../style/tokens'
@@ -23,7 +23,7 @@ export const ItemRow = observer(function ItemRow({ itemId, trailingIcon = 'chevr
   const isSelected = useIsPageSelected('Item', { itemId })
   const { name, langCode, isFallback } = useItemName(itemId)
   const item = catalog.itemsById.get(itemId)
-  const caption = formatGroupAndValue(catalog, item, settings.nameLang)
+  const caption = listGroupAndValue(catalog, item, settings.nameLang).join(' · ')
 
   return (
     <StretchedCard

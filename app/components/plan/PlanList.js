@@ -5,13 +5,13 @@ import { StyleSheet, View } from 'react-native'
 import { useStores } from '../../context/StoreContext'
 import { useNextFrameValue } from '../../hooks/useNextFrameValue'
 import { SPACING } from '../../style/tokens'
+import { PanelRow } from '../core/PanelRow'
 import { SectionHeader } from '../core/SectionHeader'
 import { Text } from '../core/Text'
 import { RowList } from '../list/RowList'
 import { EditItemButton } from './EditItemButton'
 import { GatherProgress } from './GatherProgress'
 import { ItemTreeRow } from './ItemTree'
-import { PanelRow } from './PanelRow'
 import { PlanActions, TargetListToggle, ViewControl } from './PlanControls'
 import { MaterialRow, StackRow } from './StackRows'
 import { StepRow } from './StepRow'
@@ -61,7 +61,11 @@ export const PlanList = observer(function PlanList({ onEdit }) {
   const renderRow = useCallback(
     ({ item: row }) =>
       PANEL_ROW_TYPES.includes(row.type) ? (
-        <PanelRow isFirst={row.isFirst} isLast={row.isLast}>
+        <PanelRow
+          isFirst={row.isFirst}
+          isLast={row.isLast}
+          style={[styles.panelRow, row.isFirst && styles.firstPanelRow]}
+        >
           {renderRowContent(row, onEdit)}
         </PanelRow>
       ) : (
@@ -75,4 +79,6 @@ export const PlanList = observer(function PlanList({ onEdit }) {
 
 const styles = StyleSheet.create({
   row: { paddingTop: SPACING.gap },
+  panelRow: { paddingRight: 2 },
+  firstPanelRow: { marginTop: SPACING.gap },
 })

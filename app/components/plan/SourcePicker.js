@@ -37,7 +37,6 @@ const AnyOfMenu = observer(function AnyOfMenu({ production, optionIdsByInput, on
               <MenuRow
                 key={inputIndex}
                 icon='swap-horizontal'
-                trailingIcon={isLargeText ? null : 'chevron-right'}
                 title={getItemName(catalog, production.inputs[inputIndex].itemId, settings.nameLang)}
                 langCode={settings.nameLang}
                 description={`Swap: ${formatCount(optionIds.length, 'option')}`}

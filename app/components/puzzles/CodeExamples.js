@@ -1,4 +1,3 @@
-import { useLayout } from '../../context/LayoutContext'
 import { MenuList, MenuRow } from '../core/MenuList'
 import { SectionHeader } from '../core/SectionHeader'
 import { OBSERVATORY, TOWER } from './CodeSource'
@@ -9,8 +8,6 @@ const EXAMPLES = [
 ]
 
 export function CodeExamples({ onSelect }) {
-  const { isLargeText } = useLayout()
-
   return (
     <>
       <SectionHeader title='Try an example' />
@@ -21,7 +18,7 @@ export function CodeExamples({ onSelect }) {
             icon={icon}
             title={codeText}
             description={title}
-            trailingIcon={isLargeText ? null : 'arrow-top-left'}
+            trailingIcon='arrow-top-left'
             onPress={() => onSelect(codeText)}
           />
         ))}

@@ -110,20 +110,7 @@ export const OptionRow = memo(function OptionRow({ itemId, isFirst, isLast }) {
   )
 })
 
-/** The background of one list row. Consecutive rows form one card, which the first and the last round off. */
-export function PanelRow({ isFirst, isLast, children }) {
-  const styles = useStyles()
-  return <View style={[styles.panel, isFirst && styles.panelTop, isLast && styles.panelBottom]}>{children}</View>
-}
-
 const useStyles = createStylesHook(colors => ({
-  panel: { paddingHorizontal: SPACING.card, backgroundColor: colors.surface },
-  panelTop: { paddingTop: SPACING.tight, borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card },
-  panelBottom: {
-    paddingBottom: SPACING.tight,
-    borderBottomLeftRadius: RADII.card,
-    borderBottomRightRadius: RADII.card,
-  },
   line: { justifyContent: 'center', paddingVertical: 8 },
   lineContent: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gap },
   lineText: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.gap },

@@ -28,8 +28,8 @@ export function getMargin(catalog, recipe, optionIds) {
   return getStackValue(catalog, recipe.output) - getInputValue(catalog, recipe, optionIds)
 }
 
-/** Returns the line under an item's name: "Minerals · 205 units". */
-export function formatGroupAndValue(catalog, item, nameLang) {
+/** Returns the two parts of the line under an item's name: `["Minerals", "205 units"]`. */
+export function listGroupAndValue(catalog, item, nameLang) {
   const groupName = getName(catalog.groupsById.get(item.group), nameLang)
-  return `${groupName} · ${isCurrency(catalog, item.id) ? 'Currency' : formatUnits(item.baseValue)}`
+  return [groupName, isCurrency(catalog, item.id) ? 'Currency' : formatUnits(item.baseValue)]
 }

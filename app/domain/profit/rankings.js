@@ -5,7 +5,8 @@ import { getInputValue, getMargin, NANITE_ITEM_ID } from '../catalog/values'
 import { selectHighest, sortByKeys } from '../collections'
 import { memoize } from '../memoize'
 
-// A ranking is a list of entries, best first, that callers must not modify. An entry is `{ recipe, optionIds, margin, marginPerHour, score }`:
+// A ranking is a list of entries, best first, that callers must not modify.
+// An entry is `{ recipe, optionIds, margin, marginPerHour, score }`:
 // - `optionIds[index]` is the item that prices `recipe.inputs[index]`.
 // - `margin` is the value in units that one batch adds. `marginPerHour` is null outside the refiner.
 // - `score` is the figure that orders the ranking.
@@ -110,12 +111,12 @@ export const rankRareFinds = cacheRanking(catalog => {
 })
 
 /** Ranks the recipes for nanites with a rare input, or with none, by units given up per nanite, cheapest first. */
-export function rankNaniteRoutes(catalog, { needsRareItem }) {
+export const rankNaniteRoutes = cacheRanking((catalog, { needsRareItem }) => {
   const entries = getProducingRecipes(catalog, NANITE_ITEM_ID)
     .map(recipe => ({ ...priceRecipe(catalog, recipe), score: getInputValue(catalog, recipe) / recipe.output.qty }))
     .filter(entry => entry.optionIds.some(itemId => isRare(catalog, itemId)) === needsRareItem)
   return sortByKeys(entries, entry => [entry.score])
-}
+})
 
 /** Ranks the default recipes of the dishes that need a rare item at some depth, or that need none, by dish value. */
 export const rankDishesByValue = cacheRanking((catalog, { needsRareItem }) => {
