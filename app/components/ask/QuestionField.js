@@ -14,13 +14,14 @@ import { TextField } from '../core/TextField'
 const MIN_COUNTED_LENGTH = 250
 const INPUT_INSET = 14
 const SCROLLING_LINE_HEIGHT = 20
-/** Keeps the field, its error and its counter above the keyboard. */
-const MAX_SCROLLING_HEIGHT = 140
+/** Keep the field above the keyboard, without and with the error and the counter. */
+const MAX_HEIGHT = 260
+const MAX_HEIGHT_WITH_COUNTER = 140
 
-/** Rounds `MAX_SCROLLING_HEIGHT` down to whole lines at `fontScale`. */
-function getScrollingHeight(fontScale) {
+/** Rounds `height` down to whole lines at `fontScale`. */
+function roundToLines(height, fontScale) {
   const lineHeight = SCROLLING_LINE_HEIGHT * fontScale
-  return Math.floor(MAX_SCROLLING_HEIGHT / lineHeight) * lineHeight
+  return Math.floor(height / lineHeight) * lineHeight
 }
 
 function formatCounter(characterCount) {
@@ -49,11 +50,11 @@ export const QuestionField = observer(function QuestionField({ autoFocus, onAsk 
   }
 
   function renderInput(inputProps) {
-    const textHeight = getScrollingHeight(fontScale)
-    const heightStyle = showsCounter
-      ? [styles.scrollingInput, { maxHeight: textHeight }]
-      : { maxHeight: textHeight + 2 * INPUT_INSET }
-    return <TextInput {...inputProps} style={[inputProps.style, styles.input, heightStyle]} />
+    // The height of wrapped text grows with the square of the font scale.
+    const canScroll = showsCounter || question.length * fontScale ** 2 >= MIN_COUNTED_LENGTH
+    const maxHeight = roundToLines(showsCounter ? MAX_HEIGHT_WITH_COUNTER : MAX_HEIGHT, fontScale)
+    const scrollingStyle = canScroll && [styles.scrollingInput, { maxHeight }]
+    return <TextInput {...inputProps} style={[inputProps.style, styles.input, scrollingStyle]} />
   }
 
   return (
