@@ -26,7 +26,7 @@ test('listStretchedControls reads the text of a recipe row without its tiles', a
     'Chlorine ×5',
     '2 Salt',
     '2 Oxygen',
-    'Medium Refiner · 0.36\u00a0s',
+    'Medium Refiner\u00a0· 0.36\u00a0s',
   ])
 })
 
