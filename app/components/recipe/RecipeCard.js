@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import { useLayout } from '../../context/LayoutContext'
 import { useStores } from '../../context/StoreContext'
 import { formatRecipeLabel, summarizeRecipe } from '../../domain/catalog/recipeSummary'
-import { formatCount, NO_BREAK_SPACE } from '../../domain/text/format'
+import { formatCount, NO_BREAK_SPACE, preventLineBreaks } from '../../domain/text/format'
 import { SPACING } from '../../style/tokens'
 import { StretchedCard } from '../core/Card'
 import { Icon } from '../core/Icon'
@@ -54,7 +54,7 @@ function LargeRecipeInput({ input, nameLang }) {
 /** Keeps each figure on one line. At large text a figure can be wider than the card, so each part has its own line. */
 function formatCaption(equipment, figures, note, isLargeText) {
   if (isLargeText) return [equipment, ...figures, note].filter(Boolean).join('\n')
-  const unbrokenFigures = figures.filter(Boolean).map(figure => figure.replaceAll(' ', NO_BREAK_SPACE))
+  const unbrokenFigures = figures.filter(Boolean).map(preventLineBreaks)
   return [equipment, ...unbrokenFigures, note].filter(Boolean).join(`${NO_BREAK_SPACE}· `)
 }
 

@@ -2,7 +2,7 @@ import { getItemName } from '../catalog/itemNames'
 import { formatRecipeSentence, summarizeRecipe } from '../catalog/recipeSummary'
 import { groupByKeys } from '../collections'
 import { MAX_QUANTITY } from '../quantity'
-import { formatCount, formatDuration, formatNumber, NO_BREAK_SPACE } from '../text/format'
+import { formatCount, formatDuration, formatNumber, NO_BREAK_SPACE, preventLineBreaks } from '../text/format'
 import { ItemCounter } from './ItemCounter'
 import { isChecked } from './planState'
 import { getResolvedRecipe } from './production'
@@ -20,7 +20,7 @@ export function describeSteps({ steps, leftovers, graph }) {
     const roundNumber = rounds.indexOf(step) + 1
     const leftoverQty = roundNumber === rounds.length ? leftoverCounter.get(itemId) : 0
     const notes = [
-      rounds.length > 1 && `Round ${roundNumber} of ${rounds.length}`.replaceAll(' ', NO_BREAK_SPACE),
+      rounds.length > 1 && preventLineBreaks(`Round ${roundNumber} of ${rounds.length}`),
       leftoverQty > 0 && `${formatNumber(leftoverQty)} left over`,
     ]
     return {

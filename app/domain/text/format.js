@@ -48,6 +48,11 @@ export function formatList(phrases, conjunction = 'and') {
   return `${phrases.slice(0, -1).join(', ')} ${conjunction} ${phrases[phrases.length - 1]}`
 }
 
+/** Replaces each space of `text` with a no-break space, so that it stays on one line. */
+export function preventLineBreaks(text) {
+  return text.replaceAll(' ', NO_BREAK_SPACE)
+}
+
 /** Trims `text` and replaces each run of white space, line breaks included, with one space. */
 export function collapseWhitespace(text) {
   return text.replace(/\s+/g, ' ').trim()
